@@ -1,0 +1,20 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBarInsetContext } from '@/components/ui/useBottomInset';
+
+import { TabBar } from './TabBar';
+import { useTabBarLayout } from './useTabBarLayout';
+
+export function TabNavigator(): ReactElement {
+  const { inset } = useTabBarLayout();
+
+  return (
+    <TabBarInsetContext value={inset}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {/* Android's back button returns to the first declared tab. */}
+        <Tabs.Screen name="index" />
+      </Tabs>
+    </TabBarInsetContext>
+  );
+}

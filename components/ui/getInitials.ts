@@ -1,0 +1,10 @@
+/** The first letter or digit of the first two words of `name` that contain one. */
+export function getInitials(name: string): string {
+  return name
+    .normalize('NFC')
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
+    .slice(0, 2)
+    .join('')
+    .toUpperCase();
+}

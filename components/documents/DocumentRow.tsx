@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useRegion } from '@/context/RuntimeContext';
+import { type CalendarDate, formatShortDate } from '@/domain/calendarDate';
+import { isConflictCopy } from '@/domain/conflictCopy';
+import type { DocumentSummary } from '@/domain/documentList';
+import { getDisplayStatus, STATUS_LABELS } from '@/domain/documentStatus';
+import { formatMoney } from '@/domain/money';
+
+import { DocumentStatusChip } from './DocumentStatusChip';
+
+/** From this system font scale, a name and a total no longer fit side by side. */
+const STACKED_LAYOUT_FONT_SCALE = 1.5;
+
+interface DocumentRowProps {
+  document: DocumentSummary;
+  today: CalendarDate;
+  /** Titles the row with the number, for a list that shows one client's documents. */
+  hideClient?: boolean;
+  /** Adds a menu button. A long press on the row also calls it. */
+  onMenuPress?: (document: DocumentSummary) => void;
+}
+
+function formatRowDate(
+  { type, issueDate, dueDate }: DocumentSummary,
+  locale: string,
+  today: CalendarDate,
+): string {
+  if (dueDate === null) return `Issued ${formatShortDate(issueDate, locale, today)}`;
+  return `${type === 'invoice' ? 'Due' : 'Valid until'} ${formatShortDate(dueDate, locale, today)}`;
+}
+
+/** Opens its document in the editor. */
+export const DocumentRow = memo(function DocumentRow({
+  document,
+  today,
+  hideClient = false,
+  onMenuPress,
+}: DocumentRowProps): ReactElement {
+  const { locale } = useRegion();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
+  const lineClassName = isStacked ? 'items-start' : 'flex-row items-center justify-between gap-2';
+
+  const status = getDisplayStatus(document, today);
+  const date = formatRowDate(document, locale, today);
+  const title = hideClient ? document.number : (document.clientName ?? 'No client');
+  const subtitle = hideClient ? date : `${document.number} · ${date}`;
+  const total = formatMoney(document.total, document.currency, locale);
+  const handleMenuPress = onMenuPress && ((): void => onMenuPress(document));
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={[title, subtitle, total, STATUS_LABELS[status]].join(', ')}
+        onPress={() => router.navigate(`/documents/${document.id}`)}
+        onLongPress={handleMenuPress}
+        className={`gap-0.5 py-3 pl-4 active:bg-surface-muted ${onMenuPress ? 'pr-10' : 'pr-4'}`}
+      >
+        <View className={lineClassName}>
+          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+            {title}
+          </Text>
+          <Text
+            variant="bodyStrong"
+            tone={status === 'void' ? 'muted' : 'default'}
+            tabular
+            className={status === 'void' ? 'line-through' : ''}
+          >
+            {total}
+          </Text>
+        </View>
+        <View className={lineClassName}>
+          <Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
+            {subtitle}
+          </Text>
+          <DocumentStatusChip status={status} />
+        </View>
+        {isConflictCopy(document.number) && (
+          <Chip
+            label="Conflict copy"
+            tone="warning"
+            icon="copy-outline"
+            className="mt-1 self-start"
+          />
+        )}
+      </Pressable>
+      {handleMenuPress && (
+        <View className="absolute inset-y-0 right-0 justify-center">
+          <IconButton
+            icon="ellipsis-vertical"
+            label={`Actions for ${document.number}`}
+            variant="subtle"
+            onPress={handleMenuPress}
+          />
+        </View>
+      )}
+    </View>
+  );
+});

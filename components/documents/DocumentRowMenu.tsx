@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+
+import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
+import { Text } from '@/components/ui/Text';
+import { useRegion } from '@/context/RuntimeContext';
+import type { DocumentSummary } from '@/domain/documentList';
+import { formatMoney } from '@/domain/money';
+import { useDocumentActions } from '@/hooks/useDocumentActions';
+
+import { DeleteDocumentSheet } from './DeleteDocumentSheet';
+
+interface DocumentRowMenuProps {
+  /** The menu is open while this is not null. */
+  document: DocumentSummary | null;
+  onClose: () => void;
+}
+
+function canMarkPaid({ type, status }: DocumentSummary): boolean {
+  return type === 'invoice' && (status === 'draft' || status === 'sent');
+}
+
+export function DocumentRowMenu({ document, onClose }: DocumentRowMenuProps): ReactElement {
+  const { locale } = useRegion();
+  const { setStatus, duplicateDocument } = useDocumentActions();
+  const [documentToDelete, setDocumentToDelete] = useState<DocumentSummary | null>(null);
+
+  function buildMenuItems(target: DocumentSummary): MenuItem[] {
+    const markPaidItem: MenuItem = {
+      label: 'Mark paid',
+      icon: 'checkmark-circle-outline',
+      onPress: () => setStatus(target, 'paid'),
+    };
+    return [
+      ...(canMarkPaid(target) ? [markPaidItem] : []),
+      { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateDocument(target) },
+      {
+        label: 'Delete',
+        icon: 'trash-outline',
+        destructive: true,
+        onPress: () => setDocumentToDelete(target),
+      },
+    ];
+  }
+
+  return (
+    <>
+      <MenuSheet
+        visible={document !== null}
+        title={document?.number ?? ''}
+        items={document ? buildMenuItems(document) : []}
+        onClose={onClose}
+      >
+        {document && (
+          <Text tone="muted">
+            {document.clientName ?? 'No client'} ·{' '}
+            {formatMoney(document.total, document.currency, locale)}
+          </Text>
+        )}
+      </MenuSheet>
+      <DeleteDocumentSheet document={documentToDelete} onClose={() => setDocumentToDelete(null)} />
+    </>
+  );
+}

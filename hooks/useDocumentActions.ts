@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+
+import { useToast } from '@/components/ui/useToast';
+import { useServices } from '@/context/RuntimeContext';
+import { deleteDocument, setDocumentStatus } from '@/db/documents/documentLifecycle';
+import { createDuplicateDraft } from '@/db/documents/duplicateDraft';
+import type { Document } from '@/domain/document';
+import { type DocumentStatus, STATUS_LABELS } from '@/domain/documentStatus';
+
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export type DocumentReference = Pick<Document, 'id' | 'type' | 'number' | 'status'>;
+
+/** Each action resolves to whether it committed, and reports either outcome in a toast. */
+interface DocumentActions {
+  setStatus: (document: DocumentReference, status: DocumentStatus) => Promise<boolean>;
+  /** Opens an unsaved copy of the saved document in the editor. */
+  duplicateDocument: (document: DocumentReference) => Promise<boolean>;
+  deleteDocument: (document: DocumentReference) => Promise<boolean>;
+  isPending: boolean;
+}
+
+function checkFulfilled(promise: Promise<unknown>): Promise<boolean> {
+  return promise.then(
+    () => true,
+    () => false,
+  );
+}
+
+export function useDocumentActions(): DocumentActions {
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+
+  const statusChange = useDatabaseMutation<void, DocumentReference>(setDocumentStatus, {
+    errorMessage: 'Could not change the status, try again',
+    onSuccess: (_result, { number, status }) => {
+      haptics.playFeedback('saved');
+      showToast(`${number} marked ${STATUS_LABELS[status].toLowerCase()}`);
+    },
+  });
+  const duplication = useDatabaseMutation<string, DocumentReference>(createDuplicateDraft, {
+    errorMessage: 'Could not make a copy, try again',
+    onSuccess: (draftId, { number }) => {
+      router.push(`/documents/${draftId}`);
+      showToast(`Copied from ${number}`);
+    },
+  });
+  const deletion = useDatabaseMutation(
+    (session, { id }: DocumentReference, now) => deleteDocument(session, id, now),
+    {
+      errorMessage: 'Could not delete, try again',
+      onSuccess: (_result, { number }) => {
+        haptics.playFeedback('deleted');
+        showToast(`${number} deleted`);
+      },
+    },
+  );
+
+  return {
+    setStatus: (document, status) =>
+      checkFulfilled(statusChange.mutateAsync({ ...document, status })),
+    duplicateDocument: (document) => checkFulfilled(duplication.mutateAsync(document)),
+    deleteDocument: (document) => checkFulfilled(deletion.mutateAsync(document)),
+    isPending: statusChange.isPending || duplication.isPending || deletion.isPending,
+  };
+}

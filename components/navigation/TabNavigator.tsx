@@ -2,12 +2,14 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBarInsetContext } from '@/components/ui/useBottomInset';
+import { useQuickActions } from '@/hooks/useQuickActions';
 
 import { TabBar } from './TabBar';
 import { useTabBarLayout } from './useTabBarLayout';
 
 export function TabNavigator(): ReactElement {
   const { inset } = useTabBarLayout();
+  useQuickActions();
 
   return (
     <TabBarInsetContext value={inset}>

@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useRuntime } from '@/context/RuntimeContext';
+
+import { AppErrorScreen } from './AppErrorScreen';
+
+/** The router's error boundary. It never shows `error.message`, which is technical text. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { restart } = useRuntime();
+
+  return (
+    <AppErrorScreen
+      title="Something went wrong"
+      message="Saybill could not show this screen. Your saved documents are safe, and any unsaved draft is waiting on Home."
+      onRetry={retry}
+      secondaryAction={{ label: 'Restart Saybill', onPress: restart }}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { Stack, ThemeProvider } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useNavigationTheme } from '@/theme/navigationTheme';
+
+/**
+ * Routes that have a close button. They are cards and not native modals, because iOS presents
+ * every screen that is pushed above a modal as another modal.
+ */
+const SLIDE_UP_ROUTE_NAMES = ['(stack)/capture', '(stack)/upgrade'];
+
+export function RootNavigator(): ReactElement {
+  const slideUpAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
+
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: SLIDE_UP_ROUTE_NAMES.includes(route.name) ? slideUpAnimation : 'default',
+          animationDuration: 300,
+        })}
+      />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { DocumentRow } from '@/components/documents/DocumentRow';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useBottomInset } from '@/components/ui/useBottomInset';
+import { useRegion } from '@/context/RuntimeContext';
+import { formatCalendarDate } from '@/domain/calendarDate';
+import type { DocumentSummary } from '@/domain/documentList';
+import type { UnsavedDraft } from '@/domain/unsavedDraft';
+import { useDocumentList } from '@/hooks/home/useDocumentList';
+import type { HomeOverview } from '@/hooks/home/useHomeOverview';
+import { useToday } from '@/hooks/useClock';
+
+import { DocumentListHeader } from './DocumentListHeader';
+import { EmptyDocumentList } from './EmptyDocumentList';
+import { type DocumentListItem, groupByMonth } from './groupByMonth';
+import { DEFAULT_LIST_FILTER, type ListFilter } from './listFilter';
+
+interface DocumentListProps {
+  overview: HomeOverview;
+  onMenuPress: (document: DocumentSummary) => void;
+  onDiscardDraftPress: (draft: UnsavedDraft) => void;
+}
+
+export function DocumentList({
+  overview,
+  onMenuPress,
+  onDiscardDraftPress,
+}: DocumentListProps): ReactElement {
+  const { locale } = useRegion();
+  const today = useToday();
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<DocumentListItem>>(null);
+  useScrollToTop(listRef);
+
+  const [filter, setFilter] = useState(DEFAULT_LIST_FILTER);
+  const { type, searchQuery, selection } = filter;
+  const documents = useDocumentList({ today, type, searchQuery, ...selection });
+  const items = useMemo(() => groupByMonth(documents.items), [documents.items]);
+
+  function handleFilterChange(nextFilter: ListFilter): void {
+    // A search moves its field to the top of the content, which may be scrolled out of view.
+    if (nextFilter.searchQuery !== searchQuery) listRef.current?.scrollToTop({ animated: false });
+    setFilter(nextFilter);
+  }
+
+  const renderItem = useCallback(
+    ({ item }: { item: DocumentListItem }) =>
+      item.kind === 'month' ? (
+        <View className="py-3">
+          <SectionHeader title={formatCalendarDate(`${item.key}-01`, locale, 'monthYear')} />
+        </View>
+      ) : (
+        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+          <DocumentRow document={item.document} today={today} onMenuPress={onMenuPress} />
+        </RowGroupItem>
+      ),
+    [locale, onMenuPress, today],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      onEndReached={documents.loadNextPage}
+      onEndReachedThreshold={1}
+      // Scroll anchoring would hide a new row at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
+      ListHeaderComponent={
+        <DocumentListHeader
+          overview={overview}
+          filter={filter}
+          onFilterChange={handleFilterChange}
+          onDiscardDraftPress={onDiscardDraftPress}
+        />
+      }
+      ListEmptyComponent={
+        documents.status === 'success' ? (
+          <EmptyDocumentList filter={filter} onFilterChange={handleFilterChange} />
+        ) : null
+      }
+      ListFooterComponent={
+        documents.status === 'error' ? (
+          <ErrorState title="Could not load your documents" onRetry={documents.reload} />
+        ) : null
+      }
+    />
+  );
+}

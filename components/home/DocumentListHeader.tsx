@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextButton } from '@/components/ui/TextButton';
+import type { UnsavedDraft } from '@/domain/unsavedDraft';
+import type { HomeOverview } from '@/hooks/home/useHomeOverview';
+
+import { BackupNotice } from './BackupNotice';
+import { BalanceCard } from './BalanceCard';
+import { DEFAULT_LIST_FILTER, formatBalanceLabel, type ListFilter } from './listFilter';
+import { UnsavedDraftList } from './UnsavedDraftList';
+
+const TYPE_OPTIONS = [
+  { value: 'invoice', label: 'Invoices' },
+  { value: 'estimate', label: 'Estimates' },
+] as const;
+
+interface DocumentListHeaderProps {
+  overview: HomeOverview;
+  filter: ListFilter;
+  onFilterChange: (filter: ListFilter) => void;
+  onDiscardDraftPress: (draft: UnsavedDraft) => void;
+}
+
+export function DocumentListHeader({
+  overview,
+  filter,
+  onFilterChange,
+  onDiscardDraftPress,
+}: DocumentListHeaderProps): ReactElement {
+  return (
+    <View className="gap-3 pt-1">
+      {/* A search hides the summary, so that its results fit above the keyboard. */}
+      {filter.searchQuery === '' && (
+        <>
+          <BalanceCard
+            balances={overview.balances}
+            selection={filter.selection}
+            onSelect={(selection) => onFilterChange({ ...DEFAULT_LIST_FILTER, selection })}
+          />
+          <BackupNotice />
+          <UnsavedDraftList drafts={overview.drafts} onDiscardPress={onDiscardDraftPress} />
+        </>
+      )}
+      <SegmentedControl
+        label="Documents to show"
+        options={TYPE_OPTIONS}
+        value={filter.type}
+        onChange={(type) => onFilterChange({ ...filter, type, selection: null })}
+      />
+      <SearchField
+        label="Search by client or number"
+        value={filter.searchQuery}
+        onChangeText={(searchQuery) => onFilterChange({ ...filter, searchQuery })}
+      />
+      {filter.selection && (
+        <View className="-my-1.5 flex-row items-center justify-between gap-3 pr-1">
+          <Chip
+            label={`${formatBalanceLabel(filter.selection, overview.balances.length)} only`}
+            icon="funnel"
+            tone="accent"
+            size="large"
+            className="shrink"
+          />
+          <TextButton
+            label="Show all"
+            size="small"
+            onPress={() => onFilterChange({ ...filter, selection: null })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+import type { ListFilter } from './listFilter';
+import { openCapture } from './openCapture';
+
+const EMPTY_SEGMENTS = {
+  invoice: {
+    icon: 'receipt-outline',
+    message: 'Say what you did and what it cost, or convert an estimate.',
+  },
+  estimate: {
+    icon: 'calculator-outline',
+    message: 'Quote a job now, and turn it into an invoice when the work is done.',
+  },
+} as const;
+
+const EMPTY_BALANCE_MESSAGES = {
+  unpaid: 'An invoice shows here from when you mark it sent until it’s paid.',
+  overdue: 'A sent invoice shows here once its due date has passed.',
+};
+
+interface EmptyDocumentListProps {
+  filter: ListFilter;
+  onFilterChange: (filter: ListFilter) => void;
+}
+
+export function EmptyDocumentList({
+  filter,
+  onFilterChange,
+}: EmptyDocumentListProps): ReactElement {
+  const { type, searchQuery, selection } = filter;
+
+  if (searchQuery.trim() !== '') {
+    const otherType = type === 'invoice' ? 'estimate' : 'invoice';
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={`No matching ${type}s`}
+        message="Check the spelling, or try part of the client’s name or the number."
+        secondaryAction={{
+          label: `Search ${otherType}s instead`,
+          onPress: () => onFilterChange({ type: otherType, searchQuery, selection: null }),
+        }}
+      />
+    );
+  }
+
+  if (selection) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        tone="success"
+        title={`Nothing ${selection.balance}`}
+        message={EMPTY_BALANCE_MESSAGES[selection.balance]}
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      {...EMPTY_SEGMENTS[type]}
+      title={`No ${type}s yet`}
+      action={{ label: `New ${type}`, icon: 'mic', onPress: () => openCapture(type) }}
+    />
+  );
+}

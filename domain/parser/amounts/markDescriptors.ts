@@ -1,0 +1,86 @@
+import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
+import {
+  getKey,
+  isAmount,
+  isBoundary,
+  mergeSpans,
+  type Span,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import { BRANDS } from '@/domain/parser/vocabulary/clients';
+import { DETERMINERS, PREPOSITIONS, RANGE_WORDS } from '@/domain/parser/vocabulary/grammar';
+import {
+  DIMENSIONS,
+  NUMBER_LABELS,
+  PLACE_LABELS,
+  SIZE_WORDS,
+  STREET_SUFFIXES,
+} from '@/domain/parser/vocabulary/units';
+import { getNounPhrase, isContent, isPlural } from '@/domain/parser/wordClass';
+
+const YEAR = /^(19[5-9]|20[0-4])\d$/;
+
+function isHouseNumber(tokens: Tokens, index: number): boolean {
+  if (tokens[index - 2]?.type === 'quantity') return false;
+  const words = getNounPhrase(tokens, index + 1).slice(0, 4);
+  const isCapitalizedPlace =
+    getKey(tokens, index - 1) === 'at' && /^[A-Z][a-z]/.test(words[0]?.text ?? '');
+  return isCapitalizedPlace || words.slice(1).some(({ key }) => STREET_SUFFIXES.has(key));
+}
+
+function isModelYear(tokens: Tokens, index: number, value: number): boolean {
+  const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+  if (!YEAR.test(String(value)) || !next || !isContent(next)) return false;
+  if (BRANDS.has(next.key) || DETERMINERS.has(previous?.key ?? '')) return true;
+  return !isPlural(next.key) && (!isContent(previous) || /^[A-Z]/.test(next.text));
+}
+
+/** Returns the end of a size, address or year that starts with the number at `index`. */
+function findNumberFirstEnd(tokens: Tokens, index: number): number | undefined {
+  const token = tokens[index];
+  if (token?.type !== 'number') return undefined;
+  if (SIZE_WORDS.has(getKey(tokens, index + 1))) return index + 2;
+
+  const dimension = matchPhrase(DIMENSIONS, tokens, index);
+  // With nothing after it, "2 x 19" is a count and a rate.
+  const isProduct = getKey(tokens, index + 1) === 'x' && !isContent(tokens[dimension?.end ?? 0]);
+  if (dimension && !isProduct) return dimension.end;
+  return isHouseNumber(tokens, index) || isModelYear(tokens, index, token.value)
+    ? index + 1
+    : undefined;
+}
+
+/** Returns the end of a label and its number: "Cat 6", "in unit 12". */
+function findLabelFirstEnd(tokens: Tokens, index: number): number | undefined {
+  const key = getKey(tokens, index);
+  const isPlace =
+    PLACE_LABELS.has(key) &&
+    (PREPOSITIONS.has(getKey(tokens, index - 1)) ||
+      (isBoundary(tokens[index - 1]) && !isBoundary(tokens[index + 2])) ||
+      tokens.slice(index + 2, index + 4).some((token) => token.type === 'price'));
+  const numberIndex = isPlace ? index + 1 : skipPhrase(NUMBER_LABELS, tokens, index);
+  return numberIndex > index && tokens[numberIndex]?.type === 'number'
+    ? numberIndex + 1
+    : undefined;
+}
+
+/** Reads "2 or 3 hours" and "$200 to $300" as the upper value, and "12-2" as a size. */
+function readRange(tokens: Tokens, index: number): Span | undefined {
+  const [low, high] = [tokens[index], tokens[index + 2]];
+  if (!isAmount(low) || !isAmount(high) || !RANGE_WORDS.has(getKey(tokens, index + 1))) {
+    return undefined;
+  }
+  if (low.type !== 'number' && low.type !== high.type) return undefined;
+  const end = index + 3;
+  if (low.value < high.value) return { end, meaning: { ...high, ambiguity: 'value' } };
+  return high.type === 'number' ? { end, meaning: { type: 'descriptor' } } : undefined;
+}
+
+/** Marks the numbers that belong to a description, so that no later stage bills them. */
+export function markDescriptors(amounts: Tokens): Token[] {
+  return mergeSpans(amounts, (tokens, index) => {
+    const end = findNumberFirstEnd(tokens, index) ?? findLabelFirstEnd(tokens, index);
+    return end ? { end, meaning: { type: 'descriptor' } } : readRange(tokens, index);
+  });
+}

@@ -1,0 +1,130 @@
+import { matchPhrase, type PhraseMatch, skipPhrase } from '@/domain/parser/phrase';
+import {
+  type Amount,
+  getKey,
+  isAmount,
+  mergeSpans,
+  type QuantityTerms,
+  type Span,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import { DETERMINERS, NUMBER_HOMOPHONES } from '@/domain/parser/vocabulary/grammar';
+import { FRACTION_JOINERS, IMPLIED_NUMBERS } from '@/domain/parser/vocabulary/numbers';
+import {
+  CONTAINERS,
+  CREW_NOUNS,
+  CREW_PHRASES,
+  PER_ITEM_SUFFIXES,
+  ROUND_TRIP_SUFFIXES,
+  SINGULAR_UNITS,
+  TIME_UNITS,
+  UNITS,
+} from '@/domain/parser/vocabulary/units';
+import { getNounClass, getNounPhrase, getSingular, isPlural } from '@/domain/parser/wordClass';
+
+import { readFraction } from './readFraction';
+
+const MINUTES_PER_HOUR = 60;
+
+/** Reads the number before a unit, which can be implied ("an hour") or misheard ("for hours"). */
+function readMultiple(tokens: Tokens, index: number): (Amount & { end: number }) | undefined {
+  const token = tokens[index];
+  if (token?.type === 'number') {
+    const end = getKey(tokens, index + 1) === '-' ? index + 2 : index + 1;
+    return { value: token.value, ambiguity: token.ambiguity, end };
+  }
+  const homophone = NUMBER_HOMOPHONES.get(getKey(tokens, index));
+  const multiple = homophone
+    ? { value: homophone, end: index + 1 }
+    : (matchPhrase(IMPLIED_NUMBERS, tokens, index) ?? { value: 1, end: index });
+  const unit = matchPhrase(UNITS, tokens, multiple.end);
+  if (!unit) return undefined;
+  if (homophone)
+    return isPlural(getKey(tokens, unit.end - 1)) === homophone > 1 ? multiple : undefined;
+  if (multiple.end === index) return readAddedFraction(tokens, unit.end) && multiple;
+  return TIME_UNITS.has(unit.value) || getKey(tokens, unit.end) === 'of' ? multiple : undefined;
+}
+
+/** Reads the end of "an hour and a half". */
+function readAddedFraction(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
+  const joiner = matchPhrase(FRACTION_JOINERS, tokens, index);
+  return joiner && readFraction(tokens, joiner.end);
+}
+
+/** Reads the end of "1 hour and 15 minutes", "1h 30m" or "an hour fifteen at", in hours. */
+function readAddedMinutes(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
+  const numberIndex = skipPhrase(FRACTION_JOINERS, tokens, index);
+  const minutes = tokens[numberIndex];
+  if (minutes?.type !== 'number' || minutes.value >= MINUTES_PER_HOUR) return undefined;
+  const value = minutes.value / MINUTES_PER_HOUR;
+  const unitKey = getKey(tokens, numberIndex + 1);
+  if (unitKey === 'm' || matchPhrase(UNITS, tokens, numberIndex + 1)?.value === 'minute') {
+    return { value, end: numberIndex + 2 };
+  }
+  return unitKey === 'at' || unitKey === '@' ? { value, end: numberIndex + 1 } : undefined;
+}
+
+/** A measure directly before a noun can be that noun's size. */
+function getSizeRole(
+  tokens: Tokens,
+  start: number,
+  end: number,
+  multiple: number,
+): QuantityTerms['role'] {
+  const nouns = getNounPhrase(tokens, end).map(({ key }) => getSingular(key));
+  const lastNoun = nouns.at(-1);
+  if (!lastNoun) return undefined;
+  const isSize =
+    (multiple > 1 && SINGULAR_UNITS.has(getKey(tokens, end - 1))) ||
+    DETERMINERS.has(getKey(tokens, start - 1)) ||
+    tokens[start - 1]?.type === 'number' ||
+    CONTAINERS.has(nouns[0] ?? '') ||
+    ['piece', 'supply'].includes(getNounClass(lastNoun) ?? '');
+  return isSize ? 'size' : 'possibleSize';
+}
+
+function readMeasure(tokens: Tokens, index: number): Span | undefined {
+  const multiple = readMultiple(tokens, index);
+  const name = multiple && matchPhrase(UNITS, tokens, multiple.end);
+  if (!multiple || !name) return undefined;
+
+  const unit = name.value === 'minute' ? 'hr' : name.value;
+  const added =
+    readAddedFraction(tokens, name.end) ??
+    (name.value === 'hr' ? readAddedMinutes(tokens, name.end) : undefined);
+  const divisor = name.value === 'minute' ? MINUTES_PER_HOUR : 1;
+  const value = (multiple.value + (added?.value ?? 0)) / divisor;
+  const quantity = { type: 'quantity', value, unit, ambiguity: multiple.ambiguity } as const;
+  const end = added?.end ?? name.end;
+
+  const roundTrip = matchPhrase(ROUND_TRIP_SUFFIXES, tokens, end);
+  if (roundTrip) return { end: roundTrip.end, meaning: { ...quantity, value: value * 2 } };
+  const perItem = matchPhrase(PER_ITEM_SUFFIXES, tokens, end);
+  if (perItem) return { end: perItem.end, meaning: { ...quantity, role: 'perItem' } };
+
+  const unitKey = getKey(tokens, end - 1);
+  const canBeSize = TIME_UNITS.has(unit)
+    ? multiple.value > 1 && SINGULAR_UNITS.has(unitKey)
+    : !unitKey.endsWith('s') && unitKey !== 'feet' && unit !== 'ea';
+  const role = canBeSize ? getSizeRole(tokens, index, end, multiple.value) : undefined;
+  return { end, meaning: { ...quantity, role } };
+}
+
+function readCrew(tokens: Tokens, index: number): Span | undefined {
+  const match =
+    tokens[index]?.type === 'number'
+      ? matchPhrase(CREW_NOUNS, tokens, index + 1)
+      : matchPhrase(CREW_PHRASES, tokens, index);
+  if (!match) return undefined;
+  const value = tokens.slice(index, match.end).find(isAmount)?.value ?? Number(match.value);
+  return { end: match.end, meaning: { type: 'quantity', value, unit: 'ea', role: 'crew' } };
+}
+
+/** Merges a number with its unit, or with a word for workers, into a `quantity`. */
+export function parseMeasures(amounts: Tokens): Token[] {
+  return mergeSpans(
+    amounts,
+    (tokens, index) => readMeasure(tokens, index) ?? readCrew(tokens, index),
+  );
+}

@@ -1,0 +1,110 @@
+import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
+import {
+  getKey,
+  isAmount,
+  isBoundary,
+  mergeSpans,
+  type PriceTerms,
+  skipWhile,
+  type Span,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import { ARTICLES, CONNECTIVES } from '@/domain/parser/vocabulary/grammar';
+import {
+  CREW_BASES,
+  FREE_WORDS,
+  PER_WORDS,
+  PRICE_SUBSTITUTES,
+  PRICE_SUFFIXES,
+  RATE_SIGNS,
+} from '@/domain/parser/vocabulary/prices';
+import { BILLING_NOUNS, CONTAINERS, UNITS } from '@/domain/parser/vocabulary/units';
+import { getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
+
+type Suffix = PhraseMatch<PriceTerms>;
+
+/** How far before a price its item can be named. */
+const MAX_ITEM_DISTANCE = 10;
+
+/** True if a price at `priceIndex` can be per `noun`: "4 windows at $20 a window". */
+function isBillingNoun(noun: string, tokens: Tokens, priceIndex: number): boolean {
+  if (CONTAINERS.has(noun) || BILLING_NOUNS.has(noun)) return true;
+  return tokens
+    .slice(Math.max(0, priceIndex - MAX_ITEM_DISTANCE), priceIndex)
+    .some(({ key }) => key !== noun && getSingular(key) === noun);
+}
+
+/** Reads "an hour", "/ft" or "per room" after the price at `priceIndex`. */
+function readPerUnit(tokens: Tokens, priceIndex: number): Suffix | undefined {
+  const linkKey = getKey(tokens, priceIndex + 1);
+  const isArticle = ARTICLES.has(linkKey);
+  if (!isArticle && !PER_WORDS.has(linkKey)) return undefined;
+
+  const nounIndex = priceIndex + 2;
+  const unit = matchPhrase(UNITS, tokens, nounIndex);
+  const end = unit?.end ?? nounIndex + 1;
+  // In "$8 a box of screws $5", the article starts the next item.
+  if (isArticle && getKey(tokens, end) === 'of') return undefined;
+  if (unit && unit.value !== 'minute') return { value: { basis: 'rate', unit: unit.value }, end };
+
+  const isPerNoun =
+    linkKey === 'per' ||
+    (linkKey === '/' && !tokens[nounIndex]?.hasSpaceBefore) ||
+    isBillingNoun(getKey(tokens, nounIndex), tokens, priceIndex);
+  if (!isPerNoun) return undefined;
+  const hasNoun = tokens[nounIndex]?.type === 'word';
+  return { value: { basis: 'rate', unit: 'ea' }, end: hasNoun ? end : nounIndex };
+}
+
+/** Reads the unit in "@ $85 hr" or "$3 sq ft,", but not in "$50 yard cleanup". */
+function readBareUnit(tokens: Tokens, priceIndex: number): Suffix | undefined {
+  const unit = matchPhrase(UNITS, tokens, priceIndex + 1);
+  if (!unit || unit.value === 'minute' || tokens[priceIndex]?.type !== 'price') return undefined;
+  if (isAmount(tokens[unit.end]) && unit.value === 'ea') return undefined;
+  const isRate = RATE_SIGNS.has(getKey(tokens, priceIndex - 1)) || isBoundary(tokens[unit.end]);
+  return isRate ? { value: { basis: 'rate', unit: unit.value }, end: unit.end } : undefined;
+}
+
+/** Reads "each" or "total", unless it introduces the next price: "2 ea @ $19", "total $215". */
+function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
+  const suffix = matchPhrase(PRICE_SUFFIXES, tokens, priceIndex + 1);
+  if (!suffix || (suffix.value.basis === 'rate' && tokens[priceIndex]?.type === 'price')) {
+    return suffix;
+  }
+  const isLink = (token: Token): boolean => isFiller(token) && !CONNECTIVES.has(token.key);
+  const nextIndex = skipWhile(tokens, suffix.end, isLink, 2);
+  const next = tokens[nextIndex];
+  const isPriceNext =
+    next?.type === 'price' || (next?.type === 'number' && isBoundary(tokens[nextIndex + 1]));
+  return isPriceNext ? undefined : suffix;
+}
+
+function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
+  const token = tokens[index];
+  if (token?.type !== 'price' && token?.type !== 'number') return undefined;
+  const suffix =
+    readBasisWord(tokens, index) ?? readPerUnit(tokens, index) ?? readBareUnit(tokens, index);
+  if (!suffix) return undefined;
+  const isTimeRate = suffix.value.unit === 'hr' || suffix.value.unit === 'day';
+  const crew = isTimeRate ? matchPhrase(CREW_BASES, tokens, suffix.end) : undefined;
+  return {
+    end: crew?.end ?? suffix.end,
+    meaning: { ...token, type: 'price', ...suffix.value, crewBasis: crew?.value },
+  };
+}
+
+function readPriceSubstitute(tokens: Tokens, index: number): Span | undefined {
+  const match = matchPhrase(PRICE_SUBSTITUTES, tokens, index);
+  if (match) return { end: match.end, meaning: { type: 'price', value: 0, basis: match.value } };
+  if (!FREE_WORDS.has(getKey(tokens, index)) || isContent(tokens[index + 1])) return undefined;
+  return { end: index + 1, meaning: { type: 'price', value: 0, basis: 'total' } };
+}
+
+/** Merges a price with the words after it that say what it covers: "each", "an hour", "total". */
+export function parsePrices(amounts: Tokens): Token[] {
+  return mergeSpans(
+    amounts,
+    (tokens, index) => readPriceWithSuffix(tokens, index) ?? readPriceSubstitute(tokens, index),
+  );
+}

@@ -1,0 +1,50 @@
+import { hasNoteCue } from '@/domain/parser/statements/readNote';
+import type { Token, TokenOf } from '@/domain/parser/token';
+import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
+import { isContent } from '@/domain/parser/wordClass';
+
+/** What precedes a clause, from the tightest binding to the loosest. */
+export const SEPARATORS = ['none', 'connective', 'comma', 'sentence'] as const;
+export type Separator = (typeof SEPARATORS)[number];
+
+export type Quantity = TokenOf<'quantity'>;
+export type Price = TokenOf<'price'>;
+
+/** A run of tokens with at most one price. The other fields summarize `tokens`. */
+export interface Clause {
+  separator: Separator;
+  /** Starts with the separator's own tokens. */
+  tokens: Token[];
+  content: Token[];
+  quantities: Quantity[];
+  price?: Price;
+  hasNoteCue: boolean;
+}
+
+export function createClause(tokens: Token[], separator: Separator): Clause {
+  return {
+    separator,
+    tokens,
+    content: tokens.filter(isContent),
+    quantities: tokens.filter((token) => token.type === 'quantity'),
+    price: tokens.find((token) => token.type === 'price'),
+    hasNoteCue: hasNoteCue(tokens),
+  };
+}
+
+/** Mutates `clause`, because copying it on every merge would take quadratic time. */
+export function appendClause(clause: Clause, next: Clause): void {
+  for (const token of next.tokens) clause.tokens.push(token);
+  for (const token of next.content) clause.content.push(token);
+  for (const quantity of next.quantities) clause.quantities.push(quantity);
+  clause.price ??= next.price;
+  clause.hasNoteCue ||= next.hasNoteCue;
+}
+
+export function isDuration(token: Token | undefined): boolean {
+  return token?.type === 'quantity' && TIME_UNITS.has(token.unit) && token.role !== 'size';
+}
+
+export function isNote(clause: Clause): boolean {
+  return clause.hasNoteCue && !clause.price;
+}

@@ -1,0 +1,48 @@
+import type { SavedLineItem } from '@/domain/lineItem';
+import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
+
+import type { DraftLine } from './draftLine';
+import { findSavedItem } from './savedPrices';
+
+/** True for "my rate is $60 an hour", which prices other lines and bills nothing itself. */
+function isGeneralRate({ clause, unit }: DraftLine): boolean {
+  return TIME_UNITS.has(unit) && clause?.content.length === 0 && clause.quantities.length === 0;
+}
+
+function fillFromSavedItems(line: DraftLine, savedLineItems: readonly SavedLineItem[]): DraftLine {
+  const saved = findSavedItem(line, savedLineItems);
+  if (!saved) return line.clause?.quantities.length ? line : { ...line, kind: 'other' };
+  const { kind, unit, rateMinor, taxable } = saved;
+  return { ...line, kind, unit, rateMinor, taxable, reviewReason: 'savedPrice' };
+}
+
+/** Prices each unpriced line from a rate that the text states elsewhere, else from a saved item. */
+export function fillMissingRates(
+  lines: readonly DraftLine[],
+  savedLineItems: readonly SavedLineItem[],
+): DraftLine[] {
+  const ratedLines = lines.filter(({ rateMinor }) => rateMinor > 0);
+  // Starts with the first line of each unit, so that a rate also applies to earlier lines.
+  const sourcesByUnit = new Map(ratedLines.reverse().map((line) => [line.unit, line]));
+  const usedSources = new Set<DraftLine>();
+
+  const filledLines = lines.map((line): DraftLine => {
+    if (line.rateMinor > 0) sourcesByUnit.set(line.unit, line);
+    const basis = line.clause?.price?.basis;
+    if (line.reviewReason !== 'missingPrice' || basis === 'pending') return line;
+
+    const source = sourcesByUnit.get(line.unit);
+    const isSameLabor =
+      TIME_UNITS.has(line.unit) && line.kind === 'labor' && source?.kind === 'labor';
+    if (!source || !(isSameLabor || basis === 'repeated'))
+      return fillFromSavedItems(line, savedLineItems);
+    usedSources.add(source);
+    const isStated = basis === 'repeated' || isGeneralRate(source);
+    return {
+      ...line,
+      rateMinor: source.rateMinor,
+      reviewReason: isStated ? undefined : 'repeatedRate',
+    };
+  });
+  return filledLines.filter((line) => !(usedSources.has(line) && isGeneralRate(line)));
+}

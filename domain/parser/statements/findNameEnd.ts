@@ -1,0 +1,123 @@
+import {
+  getKey,
+  isAmount,
+  joinTokens,
+  skipWhile,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import type { ParserContext } from '@/domain/parser/types';
+import {
+  BRANDS,
+  BUSINESS_SUFFIXES,
+  NAME_JOINERS,
+  TITLES,
+} from '@/domain/parser/vocabulary/clients';
+import { MONTHS, WEEKDAYS } from '@/domain/parser/vocabulary/dates';
+import { SUBJECTS } from '@/domain/parser/vocabulary/grammar';
+import { isContent, isPlural, isTradeWord, isWorkVerb } from '@/domain/parser/wordClass';
+
+import { isSavedClientName } from './savedClients';
+
+export interface NameContext {
+  clients: ParserContext['clients'];
+  /** False if the text is all in one case, so that capital letters do not mark a name. */
+  hasMixedCase: boolean;
+}
+
+const MAX_NAME_LENGTH = 8;
+const PERSONAL_NAME_LENGTH = 2;
+
+function isCapitalized(token: Token | undefined): boolean {
+  const initial = token?.text.charAt(0) ?? '';
+  return token?.type === 'word' && initial !== initial.toLowerCase() && !SUBJECTS.has(token.key);
+}
+
+/** Returns the words from `start` that satisfy `isNameWord`, with the joiners between them. */
+function takeNameWords(
+  tokens: Tokens,
+  start: number,
+  isNameWord: (token: Token) => boolean,
+): Token[] {
+  const isPart = (token: Token, index: number): boolean =>
+    isNameWord(token) || (index > start && NAME_JOINERS.has(token.key));
+  const words = tokens.slice(start, skipWhile(tokens, start, isPart, MAX_NAME_LENGTH));
+  return words.slice(0, words.findLastIndex(isNameWord) + 1);
+}
+
+function countSavedNameWords(tokens: Tokens, start: number, { clients }: NameContext): number {
+  if (clients.length === 0) return 0;
+  const isPart = ({ type, key }: Token): boolean => type !== 'price' && key !== '.';
+  const words = tokens.slice(start, skipWhile(tokens, start, isPart, MAX_NAME_LENGTH));
+  const lastIndex = words.findLastIndex(
+    (word, index) =>
+      word.type !== 'break' &&
+      word.key !== 'the' &&
+      isSavedClientName(joinTokens(words.slice(0, index + 1)), clients),
+  );
+  return lastIndex + 1;
+}
+
+function countCapitalizedWords(tokens: Tokens, start: number): number {
+  const words = takeNameWords(tokens, start, isCapitalized);
+  // A description can start with a capital too: "Dana Reyes AC repair", "Acme March retainer".
+  const descriptionIndex = words.findIndex(
+    ({ key, text }, index) =>
+      index >= PERSONAL_NAME_LENGTH &&
+      !BUSINESS_SUFFIXES.has(key) &&
+      (MONTHS.has(key) || WEEKDAYS.has(key) || BRANDS.has(key) || /^[A-Z\d-]{2,}$/.test(text)),
+  );
+  const name = descriptionIndex < 0 ? words : words.slice(0, descriptionIndex);
+  const isCommonWord = ({ key }: Token): boolean =>
+    isTradeWord(key) || MONTHS.has(key) || WEEKDAYS.has(key) || TITLES.has(key);
+  return name.filter(isContent).every(isCommonWord) ? 0 : name.length;
+}
+
+/** Without capitals, a name is what precedes the first word of the trade. */
+function countUncasedWords(tokens: Tokens, start: number): number {
+  const words = takeNameWords(
+    tokens,
+    start,
+    (token) => token.type === 'word' && isContent(token) && !isWorkVerb(token.key),
+  );
+  const suffixIndex = words.findLastIndex(({ key }) => BUSINESS_SUFFIXES.has(key));
+  if (suffixIndex > 0) return suffixIndex + 1;
+
+  const tradeIndex = words.findIndex(({ key }) => isTradeWord(key));
+  const end = start + words.length;
+  const isPriced = tokens[end]?.type === 'price' && getKey(tokens, end + 1) !== 'for';
+  if (tradeIndex < 0 && !isPriced) return words.length;
+  // A surname can be a word of the trade: "bill dana stone for".
+  if (tradeIndex === 1 && words.length === 2 && !isAmount(tokens[end])) return 2;
+  const nameLength = words[1]?.key === 'and' ? 2 + PERSONAL_NAME_LENGTH : PERSONAL_NAME_LENGTH;
+  return Math.min(nameLength, tradeIndex < 0 ? Math.max(0, words.length - 1) : tradeIndex);
+}
+
+/** Returns the end of the name after a cue such as "invoice", or `start` if there is none. */
+export function findLikelyNameEnd(tokens: Tokens, start: number, context: NameContext): number {
+  const savedCount = countSavedNameWords(tokens, start, context);
+  if (context.hasMixedCase && isCapitalized(tokens[start])) {
+    const capitalizedCount = countCapitalizedWords(tokens, start);
+    if (capitalizedCount > 0) return start + Math.max(savedCount, capitalizedCount);
+  }
+  if (savedCount > 0) return start + savedCount;
+  const end = start + countUncasedWords(tokens, start);
+  // After "the", only a family or a business is a client: "the hendersons", not "the gazebo".
+  const lastKey = getKey(tokens, end - 1);
+  const isGroup = isPlural(lastKey) || BUSINESS_SUFFIXES.has(lastKey);
+  return getKey(tokens, start - 1) === 'the' && !isGroup ? start : end;
+}
+
+/** Like `findLikelyNameEnd`, for a position where only a title, capitals or a saved name count. */
+export function findPossibleNameEnd(tokens: Tokens, start: number, context: NameContext): number {
+  const key = getKey(tokens, start);
+  const isMarked = context.hasMixedCase && isCapitalized(tokens[start]) && !BRANDS.has(key);
+  if (TITLES.has(key)) return findLikelyNameEnd(tokens, start, context);
+  const capitalizedCount = isMarked ? countCapitalizedWords(tokens, start) : 0;
+  const minCount =
+    getKey(tokens, start - 1) === 'for' || (getKey(tokens, start - 1) === 'the' && isPlural(key))
+      ? 1
+      : PERSONAL_NAME_LENGTH;
+  const savedCount = countSavedNameWords(tokens, start, context);
+  return start + Math.max(savedCount, capitalizedCount >= minCount ? capitalizedCount : 0);
+}

@@ -1,0 +1,180 @@
+import { casual, GB } from 'chrono-node/en';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { setDate } from 'date-fns/setDate';
+
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  getCalendarDate,
+  parseCalendarDate,
+} from '@/domain/calendarDate';
+import { MAX_DUE_DAYS } from '@/domain/limits';
+import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
+import {
+  getKey,
+  isAmount,
+  joinTokens,
+  skipWhile,
+  type Span,
+  type Statement,
+  type Tokens,
+} from '@/domain/parser/token';
+import type { ParserContext } from '@/domain/parser/types';
+import {
+  DATE_PHRASES,
+  DUE_PREFIXES,
+  MONTH_REFERENCES,
+  MONTHS,
+  NET_TERMS,
+  WEEKDAYS,
+} from '@/domain/parser/vocabulary/dates';
+import { ORDINALS } from '@/domain/parser/vocabulary/numbers';
+
+/** `value` is null for a phrase that has the form of a date but names none, such as "June 31". */
+type DateMatch = PhraseMatch<Date | null>;
+
+const NUMERIC_DATE = /^\d+([/.-]\d+){1,2}$/;
+
+function parseDateText(text: string, { referenceDate, locale }: ParserContext): Date | null {
+  const isDayFirst = formatCalendarDate('2000-01-22', locale, 'monthDay').startsWith('22');
+  const parser = isDayFirst ? GB : casual;
+  return parser.parseDate(text, parseCalendarDate(referenceDate), { forwardDate: true });
+}
+
+function addPeriod(phrase: Tokens, today: Date): Date | null {
+  const period = phrase.find(isAmount);
+  if (!period || period.value > MAX_DUE_DAYS) return null;
+  const unit = period.type === 'quantity' ? period.unit : 'day';
+  if (unit === 'month')
+    return Number.isInteger(period.value) ? addMonths(today, period.value) : null;
+  const daysPerUnit = new Map(Object.entries({ hr: 1 / 24, day: 1, week: 7 })).get(unit);
+  return daysPerUnit ? addDays(today, Math.ceil(period.value * daysPerUnit)) : null;
+}
+
+function readDatePhrase(
+  tokens: Tokens,
+  index: number,
+  context: ParserContext,
+): DateMatch | undefined {
+  const match = matchPhrase(DATE_PHRASES, tokens, index);
+  if (!match) return undefined;
+  const { end } = match;
+  const phrase = tokens.slice(index, end);
+  const today = parseCalendarDate(context.referenceDate);
+  switch (match.value) {
+    case 'today':
+      return { value: today, end };
+    case 'period':
+      return { value: addPeriod(phrase, today), end };
+    case 'weekEnd':
+      return { value: parseDateText('Friday', context), end };
+    case 'monthEnd':
+      return { value: lastDayOfMonth(parseDateText(joinTokens(phrase), context) ?? today), end };
+    case 'calendar':
+      return { value: parseDateText(joinTokens(phrase), context), end };
+  }
+}
+
+/** Reads "15", "15th", "fifteenth" or "twenty first". */
+function readDayNumber(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
+  const token = tokens[index];
+  if (token?.type === 'number') {
+    const onesIndex = getKey(tokens, index + 1) === '-' ? index + 2 : index + 1;
+    const ones = ORDINALS.get(getKey(tokens, onesIndex));
+    return { value: token.value + (ones ?? 0), end: ones ? onesIndex + 1 : index + 1 };
+  }
+  const key = getKey(tokens, index);
+  const value = /^\d\d?(st|nd|rd|th)$/.test(key) ? parseInt(key, 10) : ORDINALS.get(key);
+  return value ? { value, end: index + 1 } : undefined;
+}
+
+/** Reads "April 1", "April the first, 2028" or "1st of April". */
+function readMonthAndDay(
+  tokens: Tokens,
+  index: number,
+  context: ParserContext,
+): DateMatch | undefined {
+  const skipLink = (start: number): number =>
+    skipWhile(tokens, start, ({ key }) => ['the', 'of', ',', '.'].includes(key), 1);
+  const isMonthFirst = MONTHS.has(getKey(tokens, index));
+  const day = readDayNumber(tokens, isMonthFirst ? skipLink(index + 1) : index);
+  if (!day) return undefined;
+  const monthIndex = isMonthFirst ? index : skipLink(day.end);
+  const month = getKey(tokens, monthIndex);
+  if (!MONTHS.has(month)) return undefined;
+
+  const end = Math.max(day.end, monthIndex + 1);
+  const year = tokens[skipLink(end)];
+  return year?.type === 'number' && /^20\d\d$/.test(String(year.value))
+    ? {
+        value: parseDateText(`${day.value} ${month} ${year.value}`, context),
+        end: skipLink(end) + 1,
+      }
+    : { value: parseDateText(`${day.value} ${month}`, context), end };
+}
+
+/** Reads "the 15th" as the next such day. */
+function readDayOfMonth(tokens: Tokens, index: number, today: Date): DateMatch | undefined {
+  const day = readDayNumber(tokens, index);
+  if (!day || tokens[day.end - 1]?.type === 'number') return undefined;
+  const reference = matchPhrase(MONTH_REFERENCES, tokens, day.end);
+  const monthCount = Math.max(reference?.value ?? 0, day.value < today.getDate() ? 1 : 0);
+  const date = setDate(addMonths(today, monthCount), day.value);
+  return { value: date.getDate() === day.value ? date : null, end: reference?.end ?? day.end };
+}
+
+function readDate(tokens: Tokens, index: number, context: ParserContext): DateMatch | undefined {
+  const token = tokens[index];
+  const today = parseCalendarDate(context.referenceDate);
+  if (token && NUMERIC_DATE.test(token.text) && token.type === 'word') {
+    return { value: parseDateText(token.text, context), end: index + 1 };
+  }
+  if (token?.type === 'number' && getKey(tokens, index - 1) === 'in') {
+    return { value: addPeriod([token], today), end: index + 1 };
+  }
+  const dayIndex = WEEKDAYS.has(getKey(tokens, index))
+    ? skipWhile(tokens, index + 1, ({ key }) => key === ',' || key === 'the', 2)
+    : index;
+  return (
+    readMonthAndDay(tokens, dayIndex, context) ??
+    readDayOfMonth(tokens, dayIndex, today) ??
+    readDatePhrase(tokens, index, context)
+  );
+}
+
+function readNetTerms(
+  tokens: Tokens,
+  index: number,
+  context: ParserContext,
+): DateMatch | undefined {
+  const end = matchPhrase(NET_TERMS, tokens, index)?.end;
+  if (!end) return undefined;
+  return {
+    value: addPeriod(tokens.slice(index, end), parseCalendarDate(context.referenceDate)),
+    end,
+  };
+}
+
+function createStatement(date: Date | null, referenceDate: string): Statement {
+  if (!date) return { reviewReason: 'unclearDueDate' };
+  const dueDate = getCalendarDate(date);
+  const dayCount = countDaysBetween(referenceDate, dueDate);
+  const isInRange = dayCount >= 0 && dayCount <= MAX_DUE_DAYS;
+  return isInRange ? { fields: { dueDate } } : { reviewReason: 'unclearDueDate' };
+}
+
+/** Reads "net 30", or a due cue and the date after it. */
+export function readDueDate(
+  tokens: Tokens,
+  index: number,
+  context: ParserContext,
+): Span | undefined {
+  const prefix = matchPhrase(DUE_PREFIXES, tokens, index);
+  const date =
+    readNetTerms(tokens, index, context) ?? (prefix && readDate(tokens, prefix.end, context));
+  if (!date) return undefined;
+  const statement = createStatement(date.value, context.referenceDate);
+  return { end: date.end, meaning: { type: 'statement', ...statement } };
+}

@@ -1,0 +1,104 @@
+import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
+import {
+  getKey,
+  isAmount,
+  skipWhile,
+  type Span,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import {
+  LINE_EDITS,
+  NAMED_REMOVALS,
+  SCOPE_PREFIXES,
+  TAX_RATES,
+} from '@/domain/parser/vocabulary/statements';
+import { getNounPhrase, isContent } from '@/domain/parser/wordClass';
+
+import { createStatementSpan, isAtItemStart, skipRemark } from './statementSpan';
+
+const MAX_NAME_LENGTH = 6;
+
+/** Reads the words that name lines. Before a price, all but the first describe the next item. */
+function readLineNames(tokens: Tokens, start: number): PhraseMatch<string[]> | undefined {
+  const isNamePart = (token: Token, index: number): boolean =>
+    (isContent(token) || ['and', 'or', 'the', 'only'].includes(token.key)) &&
+    !matchPhrase(LINE_EDITS, tokens, index) &&
+    !matchPhrase(TAX_RATES, tokens, index);
+  if (!isContent(tokens[start])) return undefined;
+  const wordsEnd = skipWhile(tokens, start, isNamePart, MAX_NAME_LENGTH);
+  const isItemNext = ['price', 'number'].includes(tokens[wordsEnd]?.type ?? '');
+  const end = isItemNext ? start + 1 : Math.max(wordsEnd, start + 1);
+  return {
+    value: tokens
+      .slice(start, end)
+      .filter(isContent)
+      .map(({ key }) => key),
+    end,
+  };
+}
+
+/** Reads "on the parts only" after a tax phrase. */
+export function readScope(tokens: Tokens, index: number): PhraseMatch<string[]> | undefined {
+  const prefix = matchPhrase(SCOPE_PREFIXES, tokens, index);
+  return prefix && readLineNames(tokens, prefix.end);
+}
+
+/** Reads "forget the permit". */
+function readNamedRemoval(tokens: Tokens, index: number): Span | undefined {
+  const prefix = matchPhrase(NAMED_REMOVALS, tokens, index);
+  const names = prefix && readLineNames(tokens, prefix.end);
+  if (
+    !names ||
+    isAmount(tokens[names.end]) ||
+    ['dont', 'not'].includes(getKey(tokens, index - 1))
+  ) {
+    return undefined;
+  }
+  return createStatementSpan(names.end, { lineEdit: { action: 'remove', keys: names.value } });
+}
+
+/** Reads "labor is not taxable". */
+function readExemptSubject(tokens: Tokens, index: number, output: Tokens): Span | undefined {
+  if (!isContent(tokens[index]) || isContent(output.at(-1))) return undefined;
+  const verbIndex = index + getNounPhrase(tokens, index).length;
+  const match = matchPhrase(LINE_EDITS, tokens, verbIndex);
+  if (
+    match?.value.action !== 'exemptFromTax' ||
+    !isAtItemStart(output) ||
+    tokens[match.end]?.type === 'price'
+  )
+    return undefined;
+  const keys = tokens.slice(index, verbIndex).map(({ key }) => key);
+  return createStatementSpan(match.end, { lineEdit: { action: 'exemptFromTax', keys } });
+}
+
+function readEditPhrase(tokens: Tokens, index: number): Span | undefined {
+  const match = matchPhrase(LINE_EDITS, tokens, index);
+  if (!match) return undefined;
+  const { action } = match.value;
+  if (action === 'remove') {
+    const remarkStart = skipWhile(tokens, match.end, ({ type }) => type === 'break', 1);
+    return createStatementSpan(skipRemark(tokens, remarkStart), { lineEdit: { action, keys: [] } });
+  }
+  const scope =
+    readScope(tokens, match.end) ??
+    (action === 'limitTaxTo' || getKey(tokens, index) === 'dont'
+      ? readLineNames(
+          tokens,
+          skipWhile(tokens, match.end, ({ key }) => key === 'the', 1),
+        )
+      : undefined);
+  return createStatementSpan(scope?.end ?? match.end, {
+    lineEdit: { action, keys: scope?.value ?? [] },
+  });
+}
+
+/** Reads an instruction that removes lines or says which of them are taxed. */
+export function readLineEdit(tokens: Tokens, index: number, output: Tokens): Span | undefined {
+  return (
+    readNamedRemoval(tokens, index) ??
+    readEditPhrase(tokens, index) ??
+    readExemptSubject(tokens, index, output)
+  );
+}

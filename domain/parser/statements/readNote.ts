@@ -1,0 +1,30 @@
+import { matchPhrase } from '@/domain/parser/phrase';
+import { joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
+import { NOTE_CUES, NOTE_PREFIXES, PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
+
+import { createStatementSpan } from './statementSpan';
+
+export function hasNoteCue(tokens: Tokens): boolean {
+  return tokens.some((_, index) => matchPhrase(NOTE_CUES, tokens, index));
+}
+
+/** Hides the amount or date of a condition ("$500 deposit to start") from the other readers. */
+export function readPaymentTerms(tokens: Tokens, index: number): Span | undefined {
+  const match = matchPhrase(PAYMENT_TERMS, tokens, index);
+  return match && { end: match.end, meaning: { type: 'terms' } };
+}
+
+/** Reads "note that" and the rest of its sentence. */
+export function readNote(tokens: Tokens, index: number): Span | undefined {
+  const prefix = matchPhrase(NOTE_PREFIXES, tokens, index);
+  if (!prefix) return undefined;
+  const end = skipWhile(tokens, prefix.end, ({ type, key }) => key !== '.' && type !== 'statement');
+  const note = tokens.slice(prefix.end, end);
+  // Without punctuation, the note may have run on into an item.
+  const hasItem = note.some((token) => token.type === 'price' && token.value > 0);
+  const isPunctuated = tokens[end]?.key === '.';
+  return createStatementSpan(end, {
+    note: joinTokens(note),
+    reviewReason: hasItem && !isPunctuated ? 'priceInNote' : undefined,
+  });
+}

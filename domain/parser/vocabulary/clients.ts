@@ -1,0 +1,57 @@
+import { createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+import type { ParsedJob } from '@/domain/parser/types';
+
+export interface Heading {
+  type?: ParsedJob['type'];
+  /** `likely`: what follows is a name unless it looks like work. `possible`: only if it looks like a name. */
+  name?: 'likely' | 'possible';
+}
+
+const CREATE =
+  'create|make|start|write|draft|prepare|generate|send|give|want|put? up|together? me|this|it|that? a|an|the? new|quick?';
+const INVOICE = `${CREATE} invoice|bill`;
+const ESTIMATE = `${CREATE} estimate|quote|quotation|bid|proposal|quoting`;
+const RECIPIENT = 'is|it|this|that|goes? out? for|to? ,?';
+
+export const HEADINGS = createPhraseTable<Heading>([
+  [
+    {},
+    'free|original|previous|per|water|electric|utility|dump the? estimate|quote|invoice|bill',
+    'estimate|quote fee|charge',
+    'i|we|will|ill bill|estimate|invoice|quote',
+    'off|on|to|of|from the|this bill|invoice',
+  ],
+  [{ type: 'invoice', name: 'possible' }, `${INVOICE} ,|.`],
+  [{ type: 'estimate', name: 'possible' }, `${ESTIMATE} ,|.`],
+  [{ type: 'invoice', name: 'likely' }, `${INVOICE} ${RECIPIENT}`],
+  [{ type: 'estimate', name: 'likely' }, `${ESTIMATE} ${RECIPIENT}`, 'est for'],
+  [
+    { name: 'likely' },
+    'client|customer|clients|customers name? is|,',
+    'client|customer name',
+    'this|that|job one? is|was for',
+    'this ones for',
+    'send|make it|this out? to',
+  ],
+  [{ name: 'possible' }, 'job? for ,?', 'client|customer|charge|send|give'],
+]);
+
+export const TITLES = createWordSet('mr mrs ms miss mister missus dr doctor prof pastor rev st');
+
+/** Join two parts of a name: "Harrow and Pike", "Church of the Pines". */
+export const NAME_JOINERS = createWordSet('and & of de la van von der');
+
+/** End a business name that has no capital letters to mark its end. */
+export const BUSINESS_SUFFIXES = createWordSet(`
+  inc llc ltd co corp company group partners associates holdings properties management realty
+  rentals apartments homes hoa association church school academy clinic dental cafe bakery
+  restaurant diner grill bistro brewing brewery market hotel inn salon studio gym fitness yoga farm
+  farms motors logistics construction builders media publishing center family sons brothers
+`);
+
+/** Capitalized, but not clients: "pads for Honda Civic". */
+export const BRANDS = createWordSet(`
+  audi bmw chevy chevrolet dodge ford gmc honda hyundai jeep kia lexus mazda mercedes nissan ram
+  subaru tesla toyota volvo vw bosch carrier delta ge kenmore kohler lennox lg maytag moen nest rheem
+  samsung trane whirlpool ikea google facebook instagram wordpress christmas easter
+`);

@@ -1,0 +1,100 @@
+import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+
+export const ARTICLES = createWordSet('a an');
+
+export const DETERMINERS = createWordSet(
+  'a an the my our his her their your this these those some another both all',
+);
+
+export const SUBJECTS = createWordSet('i we he she they you ive weve im ill id theyve hes shes');
+
+/** Separate two items, or join two parts of one description. */
+export const CONNECTIVES = createWordSet('and & + plus also then but');
+
+export const PREPOSITIONS = createWordSet(`
+  for of to in on at @ with by from under over around behind into per about as since because
+`);
+
+/** Complete a verb: "haul away", "tear off". */
+export const PARTICLES = createWordSet('up down out off away');
+
+/** Grammar and conversation that no description starts or ends with. */
+const FILLERS = createWordSet(`
+  is isnt was are arent were where be been being am will would gonna going have has had do did it its that
+  thats there theres here heres which them him me us so okay ok alright yeah yes yep oh just like
+  actually basically anyway now only too again yet still already maybe roughly approximately
+  probably lets sorry oops hey please - ~ = / x " “ ” ' ’
+`);
+
+export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
+  [DETERMINERS, SUBJECTS, CONNECTIVES, PREPOSITIONS, FILLERS].flatMap((words) => [...words]),
+);
+
+/** Introduce an item or its amount, and are trimmed from both ends of a description. */
+export const INTRODUCTORY_WORDS = createWordSet(`
+  add added adding used bought got get need needed spent took take takes came comes cost costs
+  charged charging billed billing priced worth total totals say
+`);
+
+/** Describe nothing alone, but are kept beside other words: "I charge", but "trip charge". */
+export const LIGHT_WORDS = createWordSet(`
+  charge bill rate price job thing one ones put worked drove ran run runs went out up make makes
+  call give done finished installed delivered extra more each everything grand subtotal altogether
+  together balance amount due owes owe owed should brings well right no wait guess think next last
+  item finally usual normal regular standard
+`);
+
+/** Start a remark about the preceding item: "$250 including parts". */
+export const QUALIFIERS = createWordSet('<qualifier> including includes incl covers');
+
+/** Carry no meaning wherever they occur. */
+export const HESITATIONS = createPhraseSet(
+  'um|umm|uh|uhh|er|erm|ah|hmm ,?',
+  'you know ,?',
+  'lets see ,?',
+  'let me see|think ,?',
+  'all right ,?',
+  'what else',
+  'i think|guess|believe',
+  'or so',
+);
+
+/** A period after one of these ends a sentence only before a capital letter. */
+export const ABBREVIATIONS = createWordSet(`
+  sq cu lin ft yd yds hr hrs min mins gal lb lbs oz qt qts ea pcs in mi approx incl qty no apt ste
+  ave rd blvd inc co corp ltd bros jr sr jan feb mar apr aug sept oct nov dec
+`);
+
+/** `weak` markers also occur outside corrections: "wait 24 hours", "it actually took longer". */
+export const CORRECTION_MARKERS = createPhraseTable<'weak' | 'strong'>([
+  ['weak', 'no|nope|wait|actually|sorry', 'hold|hang on'],
+  [
+    'strong',
+    'oops|correction',
+    'i mean|meant',
+    'or rather',
+    'my bad|mistake',
+    'lets|better? make|call that|it|those|them',
+    'change that|it to',
+    'that|it should be|say',
+    'scratch|strike that',
+  ],
+]);
+
+/** Corrections that name their item: "change the labor to 3 hours". */
+export const NAMED_CORRECTIONS = createPhraseSet(
+  'change the * *? to <number>|<price>|<quantity>|<percent>',
+);
+
+/** The wrong value, repeated after the right one: "$50, not $45". */
+export const REJECTED_AMOUNTS = createPhraseSet(
+  ',? not <number>|<price>|<quantity>|<percent>',
+  ',? instead of <number>|<price>|<quantity>|<percent>',
+);
+
+export const RANGE_WORDS = createWordSet('to or -');
+
+/** Recognizers write these for numbers. */
+export const NUMBER_HOMOPHONES = new Map(
+  Object.entries({ won: 1, to: 2, too: 2, for: 4, fore: 4, ate: 8 }),
+);

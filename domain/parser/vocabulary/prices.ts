@@ -1,0 +1,93 @@
+import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+import type { PriceTerms } from '@/domain/parser/token';
+
+const ABOUT = 'about|around|like|roughly|only|just?';
+const RATE_IS = `rate ,|is|was|of? ${ABOUT}`;
+
+/** Before a number, these make it a price. */
+export const PRICE_PREFIXES = createPhraseTable<PriceTerms>([
+  [{ basis: 'rate' }, `at|@|x|times ${ABOUT}`, `at? a|my|the? ${RATE_IS}`],
+  [{ basis: 'rate', unit: 'hr' }, `at? an|my? hourly ${RATE_IS}`, 'hourly is|at?'],
+  [{ basis: 'rate', unit: 'day' }, `at? a|my? day|daily ${RATE_IS}`],
+  [{ basis: 'rate', unit: 'ea' }, 'each one? is|was|at|costs|cost'],
+  [
+    { basis: 'total' },
+    `for|= ${ABOUT}`,
+    'for|at? a? flat|fixed rate|fee|price? ,|of|is|was?',
+    'for? a? total of',
+    `came|comes|come out? to ${ABOUT}`,
+    'totaling|totalling',
+  ],
+  [{}, `is|was|are|were|cost|costs|runs|charged|thats me|us|him|her|them? ${ABOUT}`],
+]);
+
+/** After a number, these make it a price. A unit ("an hour", "/ft") is read from `UNITS`. */
+export const PRICE_SUFFIXES = createPhraseTable<PriceTerms>([
+  [{ basis: 'rate', unit: 'ea' }, '/|for? each|ea|apiece', 'for each one'],
+  [{ basis: 'rate', unit: 'hr' }, 'hourly|ph', 'p / h', 'and|in hour'],
+  [
+    { basis: 'total' },
+    'in? total',
+    'altogether',
+    'all in|together|told',
+    'flat|fixed rate|fee|price',
+    'flat',
+    'lump sum',
+    'for all|both of them|it|those',
+    'for both|everything',
+    'for the lot|pair|set|bunch',
+    'for the whole thing|job|lot',
+  ],
+]);
+
+export const PER_WORDS = createWordSet('per /');
+
+/** Between a quantity and its rate. */
+export const RATE_SIGNS = createWordSet('at @ x times');
+
+/** After a rate, these say whom it pays. */
+export const CREW_BASES = createPhraseTable<PriceTerms['crewBasis']>([
+  ['person', 'each|apiece|ea', 'per|a|each|/ man|person|guy|head|mover|worker|tech|cleaner'],
+  ['crew', 'for the whole? crew|team', 'for both|all of? us?', 'combined'],
+]);
+
+/** Phrases that stand in for a price. */
+export const PRICE_SUBSTITUTES = createPhraseTable<PriceTerms['basis']>([
+  [
+    'total',
+    'at? no extra|additional? charge|cost',
+    'n / c',
+    'nc|foc|waived|complimentary|comped|gratis|freebie',
+    'for free',
+    'free of charge',
+    'is|was|its|thats|ones free',
+    'is|was|its|thats|ones|, on the house',
+    'didnt|wont|not charge|charging',
+  ],
+  [
+    'pending',
+    'price|cost? is? tbd|tbc|tba',
+    'price|cost? is? to be determined|confirmed|decided|quoted|priced',
+    'price|pricing|cost is? pending|unknown|later',
+    'price|pricing to follow|come',
+    'no price|cost yet',
+    'dont|not have|know|sure of|on|about? a|the price|cost|number',
+    'havent|not priced',
+    'need|have to get|check|look up? a|the price',
+  ],
+  ['repeated', 'at? the? same hourly? rate|price'],
+]);
+
+/** Stand in for a price of zero only at the end of a clause: not in "lead free solder". */
+export const FREE_WORDS = createWordSet('free included');
+
+/** A price that has only these words repeats a sum and is not an item. */
+export const TOTAL_WORDS = createWordSet(
+  '= total subtotal altogether together balance owes owe owed everything comes',
+);
+
+/** One price covers both, so the "and" does not separate two items. */
+export const COMBINED_COSTS = createPhraseSet(
+  'parts|materials|material and|&|+|/ labor|labour',
+  'labor|labour|time and|&|+|/ parts|materials|material',
+);

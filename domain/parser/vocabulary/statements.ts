@@ -1,0 +1,176 @@
+// Phrases about the document as a whole. Leading grammar ("they already", "and a") need not be
+// listed: a clause that is left with only function words is dropped.
+import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+import type { LineEdit } from '@/domain/parser/token';
+
+const MONEY = '<price>|<number>';
+const AMOUNT = '<price>|<number>|<percent>';
+const IS = ',|is|was|of|at|@|=|for?';
+const PAYER = 'customer|client|homeowner|owner|tenant? has|have? already?';
+
+const TAX = 'tax|taxes|tacks|vat|gst|hst|pst';
+const SALES_TAX = `sales|state|local? ${TAX}`;
+
+export const TAX_RATES = createPhraseSet(
+  `add|apply|charge|include|with? <percent> for? ${SALES_TAX} rate?`,
+  `add|apply|charge|include|with? ${SALES_TAX} rate|it? ${IS} ${AMOUNT}`,
+  'taxed|taxable at <percent>',
+  `plus|add|+ ${SALES_TAX}`,
+);
+
+/** `isSubjectBefore`: the lines are named before the phrase, as in "labor is not taxable". */
+export const LINE_EDITS = createPhraseTable<{
+  action: LineEdit['action'];
+  isSubjectBefore?: boolean;
+}>([
+  [
+    { action: 'exemptFromTax' },
+    `no|without|zero ${SALES_TAX}`,
+    `dont|not charge|add? ${SALES_TAX}`,
+    `${PAYER} is|are|theyre? ${TAX} free|exempt`,
+    'not|non taxable|taxed',
+    'nontaxable|untaxed|taxfree|taxexempt|exempt',
+  ],
+  [
+    { action: 'exemptFromTax', isSubjectBefore: true },
+    'is|are not|non taxable|taxed',
+    'isnt|arent taxable|taxed',
+    'is|are nontaxable|untaxed|taxfree|taxexempt|exempt',
+  ],
+  [{ action: 'limitTaxTo' }, `only charge? ${TAX}`, `${TAX} only`],
+  [
+    { action: 'remove' },
+    'scratch|strike|cancel|delete|forget|skip|ignore|disregard that',
+    'scratch|strike|cancel|delete|forget|skip|ignore|remove|drop that|the last one|line|item?',
+    'take|leave that one? off|out',
+    'never mind',
+    'nevermind',
+  ],
+]);
+
+/** Followed by the name of the item: "forget the permit". */
+export const NAMED_REMOVALS = createPhraseSet(
+  'scratch|strike|cancel|delete|forget|skip|nevermind about? the',
+  'never mind the',
+  'leave off|out the',
+);
+
+/** Between a tax phrase and the lines that it names: "8% tax on the parts only". */
+export const SCOPE_PREFIXES = createPhraseSet(',? but? only|just? on|for|to the|my?');
+
+const DISCOUNT = 'discount|disc|coupon|credit|rebate|promo';
+
+export const DISCOUNTS = createPhraseSet(
+  `give|gave|knock|knocked|taking? him|her|them? ${AMOUNT} off`,
+  `take|took|knock|knocked|shave off ${AMOUNT}`,
+  `minus|less|subtract|deduct a|the? ${AMOUNT} ${DISCOUNT}?`,
+  `apply? a? ${DISCOUNT}|discounted it|him|her|them? by? ${IS} -? ${AMOUNT} off?`,
+  `apply|gave? him|her|them? a? <percent> *? *? *? ${DISCOUNT}`,
+);
+
+/** A discount only if its amount does not price the words before it. */
+export const AMOUNT_FIRST_DISCOUNTS = createPhraseSet(`${MONEY} *? *? *? ${DISCOUNT}`);
+
+/** Why a discount is given. */
+export const DISCOUNT_REASONS = createWordSet(`
+  being repeat returning loyal loyalty new first time firsttime regular senior citizen military
+  veteran friend friends family neighbor referral cash customer client discount coupon total bill
+  whole job thing everything
+`);
+
+const DEPOSIT = 'deposit|downpayment|prepayment|advance|payment';
+const PAID = 'paid|prepaid|received|collected|venmoed|zelled';
+const METHOD = 'cash|check|cheque|card|venmo|zelle|paypal|transfer';
+
+/** `cost` is what the speaker paid for an item, which is an ordinary price. */
+export const PAYMENTS = createPhraseTable<'received' | 'unclear' | 'cost'>([
+  ['cost', `i|we paid ${MONEY}`],
+  [
+    'received',
+    `${PAYER} amount? ${PAID} me|us? already|upfront|${METHOD}? ,? a|the? ${AMOUNT} down? ${DEPOSIT}?`,
+    `${PAYER} gave|given|handed|sent|left me|us a|the? ${AMOUNT} down? ${DEPOSIT}?`,
+    `${PAYER} put down a? ${AMOUNT} ${DEPOSIT}?`,
+    `${PAYER} put ${AMOUNT} down`,
+    `${PAYER} got|took|have|made|left|gave|less|minus a|the|their|his|her? ${MONEY} down? ${DEPOSIT}`,
+    `${PAYER} ${PAID}|got|took|made|left|gave|less|minus me|us? a|the? down? ${DEPOSIT}|check ${IS} ${MONEY}`,
+    `${PAYER} put down a ${DEPOSIT} of ${MONEY}`,
+    `down? ${DEPOSIT} already? ${PAID}|taken ${IS} -? ${MONEY}`,
+    `down? ${DEPOSIT} ${IS} ${MONEY} ,|was|is|has? already? been? ${PAID}|taken`,
+    `less|minus? the? ${MONEY} down? ${DEPOSIT} ,|was|is|has? he|she|they? already? been? ${PAID}|taken`,
+    `less|minus the? ${MONEY} he|she|they? already? ${PAID}`,
+    `${PAID} so|to far|date ,? ${MONEY}`,
+  ],
+  [
+    'unclear',
+    `${PAYER} paid me? in full`,
+    `${PAYER} paid me? half`,
+    `${PAYER} paid me? by|in|with? ${METHOD}`,
+    `${PAYER} paid a|the deposit`,
+    `deposit|downpayment ${IS} ${MONEY}`,
+  ],
+]);
+
+/** A payment only if its amount does not price the words before it. */
+export const AMOUNT_FIRST_PAYMENTS = createPhraseTable<'received' | 'unclear'>([
+  ['received', `${MONEY} ${METHOD}? was|is|has? already? been? ${PAID}`],
+  ['unclear', `${MONEY} deposit|downpayment`],
+]);
+
+/** How and when a payment was made. */
+export const PAYMENT_DETAILS = createWordSet(
+  METHOD.replaceAll('|', ' '),
+  'up front upfront down deposit advance today yesterday last week far toward towards paid',
+);
+
+const ASKED = 'require|requires|required|need|needs|needed|want|ask|asking|requested|collect|due';
+const PENALTY = 'late|cancellation|restocking';
+
+/** Conditions whose amounts and dates belong in the notes. */
+export const PAYMENT_TERMS = createPhraseSet(
+  `${ASKED} for? a? ${AMOUNT} deposit|down|upfront|downpayment`,
+  `${ASKED} for? ${AMOUNT} up|in front|advance`,
+  `${ASKED} for? a deposit of ${AMOUNT}`,
+  `${AMOUNT} down? ${DEPOSIT}|down|upfront ,|is? will? be? ${ASKED}|before|upon|on|at|up|upfront`,
+  `${AMOUNT} down? ${DEPOSIT}|down|upfront to *`,
+  `${AMOUNT} up front to|before *`,
+  `deposit ${IS} ${AMOUNT} ,|is? will? be? ${ASKED}|to|before|upon|up|upfront`,
+  `deposit ${ASKED} ${IS} ${AMOUNT}`,
+  'deposit is? due',
+  `${MONEY} ${PENALTY} fee|charge after|if|applies|will|per|on|for`,
+  `${PENALTY} fee|charge ${IS} ${MONEY} after|if|applies|will`,
+  '<percent>|<price> off|discount if|when',
+  'next * *? is? due',
+);
+
+export const NOTE_PREFIXES = createPhraseSet(
+  'add|make|put|leave|include|please|just? in? a? side|quick? note|notes|memo|ps|nb ,|.? that|saying?',
+  'add|put? a? note to|for the? customer|client ,? that?',
+  'put|add|write? in|to|for the notes ,? that?',
+);
+
+/** An unpriced clause with one of these is a note and not an item. */
+export const NOTE_CUES = createPhraseSet(
+  '<terms>|warranty|warrantied|warranted|guarantee|guaranteed|valid|expires',
+  'recommend|recommended|recommends|suggest|advise|advised|please|thank|thanks|remember|reminder',
+  'deposit|upfront|payable|accept|accepted|venmo|zelle|paypal|interest|overdue|completion',
+  'supplied|supplying|provided|providing|provides|excludes|excluded',
+  'if|unless|until|must|dont|avoid|keep|stay|allow|should|will|ill',
+  'half|<percent> down|up',
+  'late fee|fees|payment|payments',
+  'good for <quantity>',
+  'do|does not',
+  'not included',
+  'let it|the|me|us',
+  'wait <quantity>',
+  'call|text me|us|before|ahead|with',
+  'pay|payment|paying by|via|with',
+  'cash|check or|only',
+  'card fee|surcharge|payments',
+  'gate|door|lockbox|alarm|access <descriptor>',
+  'next visit|service|appointment|cleaning',
+  'be|come|coming back',
+  'can start',
+  'make sure',
+  'customer|client|homeowner|owner|tenant to|wants|asked|declined|supplies|is|was|has',
+  'price includes',
+);

@@ -1,0 +1,110 @@
+import type { LineUnit } from '@/domain/lineItem';
+import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+
+const FEET = 'ft|foot|feet';
+const YARDS = 'yd|yds|yard|yards';
+const METERS = 'm|meter|meters|metre|metres';
+
+export const UNITS = createPhraseTable<LineUnit | 'minute'>([
+  ['hr', 'man|labor|billable|more|extra|additional? h|hr|hrs|hour|hours|ours|manhours'],
+  ['minute', 'min|mins|minute|minutes'],
+  ['day', 'full|business|working|more|extra? day|days'],
+  ['week', 'wk|wks|week|weeks'],
+  ['month', 'mo|mos|month|months'],
+  ['ft', `linear|lineal|lin|running? ${FEET}`, "lf|lft|'|’"],
+  ['sq ft', `square|sq ${FEET}`, 'sf|sqft|ft2', 'ft ²'],
+  ['yd', `linear? ${YARDS}`],
+  ['cu yd', `cubic|cu ${YARDS}`, 'cy|cuyd'],
+  ['m', `linear|lineal|running? ${METERS}`, 'lm'],
+  ['sq m', `square|sq ${METERS}`, 'sqm|m2', 'm ²'],
+  ['gal', 'gal|gals|gallon|gallons'],
+  ['L', 'l|ltr|liter|liters|litre|litres'],
+  ['lb', 'lb|lbs|pound|pounds'],
+  ['kg', 'kg|kgs|kilo|kilos|kilogram|kilograms'],
+  ['ton', 'ton|tons|tonne|tonnes'],
+  ['mi', 'mi|mile|miles'],
+  ['km', 'km|kms|kilometer|kilometers|kilometre|kilometres'],
+  ['ea', 'pc|pcs|ea|times'],
+]);
+
+/** People shorten a unit when they repeat it: "200 square feet at $3 a foot". */
+export const SHORT_UNITS: Partial<Record<LineUnit, LineUnit>> = {
+  'sq ft': 'ft',
+  'cu yd': 'yd',
+  'sq m': 'm',
+};
+
+export const TIME_UNITS = createWordSet('hr day week month');
+export const DISTANCE_UNITS = createWordSet('mi km');
+
+/** After a number above one, the singular marks a size: "50 gallon heater". */
+export const SINGULAR_UNITS = createWordSet(
+  'minute hour day week month foot yard meter metre gallon liter litre pound ton mile',
+);
+
+/** Packaging that is counted as `ea` and stays in the description. */
+export const CONTAINERS = createWordSet(`
+  bag bale barrel bottle box bucket bundle can carton case coil drum flat jug length load pack pail
+  pair pallet piece pint qt quart roll sack set sheet spool square stick tray truckload tube
+`);
+
+/** Other things that a price is per: "$40 a visit". */
+export const BILLING_NOUNS = createWordSet(`
+  class cut door head item lesson night opening page panel pop room session shot time trip unit
+  visit walk window word
+`);
+
+/** A number before one of these is never a quantity or a price. */
+export const SIZE_WORDS = createWordSet(`
+  " ” inch inches mm millimeter cm mil gauge ga awg oz ounce ml amp amps volt volts watt watts kw hp
+  horsepower horse btu seer psi cfm gpm gpf mfd microfarad degree degrees grit ply way gang pole
+  port prong phase speed stage story storey coat coats year years yr am pm oclock
+`);
+
+/** A number after one of these names something: "Cat 6", "suite 200". */
+export const NUMBER_LABELS = createPhraseSet(
+  '#|number|apt|suite|ste|model|cat|schedule|sch|size|type|grade|merv|po|route|highway|version',
+  'code|phone|serial number? is?',
+);
+
+/** Labels that are also things with a price: "in unit 12", but "condenser unit 2800". */
+export const PLACE_LABELS = createWordSet(
+  'unit apartment flat room lot building floor zone level bay phase chapter week day bedroom',
+);
+
+export const STREET_SUFFIXES = createWordSet(`
+  street st avenue ave road rd lane ln drive dr court ct boulevard blvd place terrace circle way
+  crescent close parkway trail
+`);
+
+export const CREW_NOUNS = createPhraseSet(
+  'guys|men|people|workers|movers|techs|technicians|helpers|laborers|labourers|lads|hands',
+  'painters|cleaners|plumbers|electricians|carpenters|installers|roofers|landscapers|mechanics',
+  'man|person crew|team?',
+  'crew members?',
+  'of us',
+);
+
+/** Crews that are named without a leading number. An undefined size is the phrase's number. */
+export const CREW_PHRASES = createPhraseTable([
+  [undefined, 'a? crew|team of <number>'],
+  [2, 'me|myself and|plus a|my|one helper|apprentice|partner|assistant'],
+]);
+
+/** After a measure: "3 hours each", "8 hours a day". */
+export const PER_ITEM_SUFFIXES = createPhraseSet(
+  'each|apiece|ea',
+  'a|per|each|/ day|week|month|visit|session|man|person|guy|piece|time',
+);
+
+export const ROUND_TRIP_SUFFIXES = createPhraseSet('each way');
+
+export const COUNT_PREFIXES = createPhraseSet('qty|quantity ,|of|is?', 'x|times');
+
+export const DIMENSIONS = createPhraseSet(
+  '<number> by <number>|<quantity>|*',
+  '<number> x <number>',
+  '<number> by|x <number> by|x <number>',
+  // Counting aloud, or a code said digit by digit.
+  '<number> ,? <number> ,? <number> <number>?',
+);

@@ -1,0 +1,63 @@
+const ROOT_ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+
+const ESM_ONLY_PACKAGES = ['jose', 'node-pg-migrate'];
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'jest-expo',
+  'nativewind',
+  'standard-navigation',
+];
+
+function createTransformIgnorePattern(packageNames) {
+  return `/node_modules/(?!${packageNames.join('|')})`;
+}
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/test/support/emptyModule.ts',
+      // jest-expo resolves the browser build of axios, whose responses have no data in Node.
+      '^axios$': require.resolve('axios'),
+      ...ROOT_ALIAS,
+    },
+    transformIgnorePatterns: [
+      createTransformIgnorePattern([...ESM_ONLY_PACKAGES, ...UNTRANSPILED_PACKAGE_PREFIXES]),
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      moduleNameMapper: ROOT_ALIAS,
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+            plugins: [['inline-import', { extensions: ['.sql'] }]],
+          },
+        ],
+      },
+      transformIgnorePatterns: [createTransformIgnorePattern(ESM_ONLY_PACKAGES)],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,32 @@
+import { formatCount } from './formatCount';
+
+const NET_TERMS_PATTERN = /\bnet[ -]?(\d+)(?: days)?\b|^due (?:up)?on receipt\b/im;
+/** A period that follows a payment word, as in "Payment is due within 30 days". */
+const PAYMENT_PERIOD_PATTERN =
+  /\b(due|pay|payable|payment) (?:(?:with)?in (\w+) (day|week|month)s?|(?:up)?on receipt)\b/i;
+
+const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, month: 30 };
+
+export function formatNetTerms(dueDays: number): string {
+  return dueDays > 0 ? `Net ${dueDays}` : 'Due on receipt';
+}
+
+/** Rewrites the payment period that `terms` states to `dueDays`, and keeps all other wording. */
+export function alignTermsWithDueDays(terms: string, dueDays: number): string {
+  const period = dueDays > 0 ? `within ${formatCount(dueDays, 'day')}` : 'on receipt';
+  return terms
+    .replace(NET_TERMS_PATTERN, formatNetTerms(dueDays))
+    .replace(PAYMENT_PERIOD_PATTERN, `$1 ${period}`);
+}
+
+/** Returns the days to pay that `terms` states, or null if it states none. */
+export function parseTermsDueDays(terms: string): number | null {
+  const netMatch = NET_TERMS_PATTERN.exec(terms);
+  if (netMatch) return Number(netMatch[1] ?? 0);
+
+  const periodMatch = PAYMENT_PERIOD_PATTERN.exec(terms.toLowerCase());
+  if (!periodMatch) return null;
+  const [, , count = '0', unit = 'day'] = periodMatch;
+  const dueDays = Number(count) * (DAYS_PER_UNIT[unit] ?? 1);
+  return Number.isNaN(dueDays) ? null : dueDays;
+}

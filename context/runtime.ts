@@ -1,0 +1,55 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { type Database, openDatabase } from '@/db/database';
+import { initializeInstallation, isInstallationInitialized } from '@/db/installation';
+import { getRegionSettings, type RegionSettings } from '@/domain/region';
+import type { Services } from '@/services/Services';
+import { createPrivacyStore, type PrivacyStore } from '@/store/privacyStore';
+
+import { startEntitlementChecks } from './entitlementChecks';
+import { createQueryClient } from './queryClient';
+
+/** All state of a running app. Replacing it leaves no user data in memory. */
+export interface Runtime {
+  services: Services;
+  region: RegionSettings;
+  database: Database;
+  queryClient: QueryClient;
+  privacyStore: PrivacyStore;
+  stopEntitlementChecks: () => void;
+}
+
+async function initializeFirstLaunch(
+  database: Database,
+  { credentials }: Services,
+  { currency }: RegionSettings,
+): Promise<void> {
+  if (await database.read(isInstallationInitialized)) return;
+  // The iOS keychain outlives an uninstall, and its token belongs to the previous installId.
+  await credentials.deleteSessionToken();
+  const installId = credentials.createInstallId();
+  await database.write((session) =>
+    initializeInstallation(session, { installId, currency }, new Date()),
+  );
+}
+
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const region = getRegionSettings(services.device);
+  const privacyStore = await createPrivacyStore(services);
+  const database = await openDatabase(await services.sqlite.openConnection());
+  try {
+    await initializeFirstLaunch(database, services, region);
+    const queryClient = await createQueryClient(database);
+    const stopEntitlementChecks = startEntitlementChecks(database, services);
+    return { services, region, database, queryClient, privacyStore, stopEntitlementChecks };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+export async function stopRuntime(runtime: Runtime): Promise<void> {
+  runtime.stopEntitlementChecks();
+  runtime.queryClient.clear();
+  await runtime.database.close();
+}

@@ -1,0 +1,14 @@
+/** Rewarded ads. An adapter makes no request until `load` is called. */
+export interface AdService {
+  /** False in a build without an ad network, which the privacy screens then say. */
+  readonly hasVendor: boolean;
+  /** Called before any `load`. Passing false discards an ad that was loaded as personalized. */
+  setPersonalized(isPersonalized: boolean): void;
+  /** Requests one ad. Returns whether a request left the phone. */
+  load(): boolean;
+  isLoaded(): boolean;
+  /** Calls `listener` whenever `isLoaded()` changes. Returns the unsubscribe function. */
+  onLoaded(listener: () => void): () => void;
+  /** Shows and consumes the loaded ad. */
+  show(): Promise<{ completed: boolean }>;
+}

@@ -1,0 +1,5 @@
+export type HapticEvent = 'listening' | 'saved' | 'deleted';
+
+export interface HapticsService {
+  playFeedback(event: HapticEvent): void;
+}

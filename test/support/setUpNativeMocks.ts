@@ -1,0 +1,46 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `saybill://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
+}));
+
+// Jest has no `require.context`; expo-router's equivalent reads the same directory.
+jest.mock('@/routeContext', () => ({
+  routeContext: require('expo-router/build/testing-library/mock-config').getMockContext('app'),
+}));
+
+// The spy lets a test reach the runtime that the app started.
+jest.mock('@/context/runtime', () => {
+  const actual = jest.requireActual('@/context/runtime');
+  return { ...actual, startRuntime: jest.fn(actual.startRuntime) };
+});
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));

@@ -1,0 +1,33 @@
+import isEqual from 'lodash/isEqual';
+
+import type { BusinessProfile } from '@/domain/businessProfile';
+
+import { decodeProfile } from './recordConversion';
+import type { SyncRecord, Upsert } from './syncRecord';
+
+export function hasSameContent(left: SyncRecord, right: SyncRecord): boolean {
+  return isEqual({ ...left.payload, updatedAt: null }, { ...right.payload, updatedAt: null });
+}
+
+/** The newer version wins, and a tie goes to the server. */
+export function isLocalWinner(local: SyncRecord, server: SyncRecord): boolean {
+  // Only an import creates a record whose id the server has already seen deleted. That is a restore.
+  const isRestored = local.rev === 0 && server.op === 'delete';
+  return isRestored || local.payload.updatedAt > server.payload.updatedAt;
+}
+
+function rebaseProfile(local: BusinessProfile, server: Upsert<'profile'>): BusinessProfile {
+  // The server keeps one logo. A different key means that it no longer has the local one.
+  const isLogoOnServer = local.logoRemoteKey === server.payload.logoRemoteKey;
+  return { ...local, rev: server.rev, logoRemoteKey: isLogoOnServer ? local.logoRemoteKey : null };
+}
+
+/** Takes the newer profile with the higher of each sequence, so that no number is issued twice. */
+export function mergeProfiles(local: BusinessProfile, server: Upsert<'profile'>): BusinessProfile {
+  const isLocalNewer = local.updatedAt > server.payload.updatedAt;
+  return {
+    ...(isLocalNewer ? rebaseProfile(local, server) : decodeProfile(server, local)),
+    nextInvoiceSeq: Math.max(local.nextInvoiceSeq, server.payload.nextInvoiceSeq),
+    nextEstimateSeq: Math.max(local.nextEstimateSeq, server.payload.nextEstimateSeq),
+  };
+}

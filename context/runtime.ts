@@ -8,9 +8,10 @@ import { createPrivacyStore, type PrivacyStore } from '@/store/privacyStore';
 
 import { startEntitlementChecks } from './entitlementChecks';
 import { createQueryClient } from './queryClient';
+import { startSync, type SyncLifecycle } from './syncLifecycle';
 
 /** All state of a running app. Replacing it leaves no user data in memory. */
-export interface Runtime {
+export interface Runtime extends SyncLifecycle {
   services: Services;
   region: RegionSettings;
   database: Database;
@@ -41,7 +42,16 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     await initializeFirstLaunch(database, services, region);
     const queryClient = await createQueryClient(database);
     const stopEntitlementChecks = startEntitlementChecks(database, services);
-    return { services, region, database, queryClient, privacyStore, stopEntitlementChecks };
+    const syncLifecycle = startSync(database, services, privacyStore);
+    return {
+      services,
+      region,
+      database,
+      queryClient,
+      privacyStore,
+      stopEntitlementChecks,
+      ...syncLifecycle,
+    };
   } catch (error) {
     await database.close();
     throw error;
@@ -50,6 +60,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
 export async function stopRuntime(runtime: Runtime): Promise<void> {
   runtime.stopEntitlementChecks();
+  await runtime.stopSync();
   runtime.queryClient.clear();
   await runtime.database.close();
 }

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatSyncStatus } from '@/domain/sync/syncStatusText';
+import { useSyncSummary } from '@/hooks/useSyncSummary';
+
+export function SyncSettingsRow(): ReactElement {
+  const summary = useSyncSummary();
+  const isLocked = summary?.status === 'locked';
+  return (
+    <ListRow
+      icon="cloud-outline"
+      iconTone={summary?.status === 'rejected' ? 'warning' : undefined}
+      title="Cloud sync"
+      subtitle={summary && !isLocked ? formatSyncStatus(summary) : undefined}
+      trailing={isLocked ? <Chip label="Pro" tone="accent" icon="lock-closed" /> : undefined}
+      onPress={() => router.navigate(isLocked ? '/upgrade?reason=sync' : '/sync')}
+    />
+  );
+}

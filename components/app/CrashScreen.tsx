@@ -2,12 +2,14 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useRuntime } from '@/context/RuntimeContext';
+import { useReportError } from '@/hooks/useReportError';
 
 import { AppErrorScreen } from './AppErrorScreen';
 
 /** The router's error boundary. It never shows `error.message`, which is technical text. */
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { restart } = useRuntime();
+  useReportError(error);
 
   return (
     <AppErrorScreen

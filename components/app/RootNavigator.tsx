@@ -2,6 +2,7 @@ import { Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { UncaughtErrorReporter } from '@/components/privacy/UncaughtErrorReporter';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
 /**
@@ -15,6 +16,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <ThemeProvider value={useNavigationTheme()}>
+      <UncaughtErrorReporter />
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -13,6 +13,7 @@ export const REVIEW_REASONS = {
   roundedNumber: 'A number was rounded',
   overLimit: 'Too big for one line',
   totalMismatch: 'The lines don’t add up to this',
+  chargeOrCredit: 'Add this, or take it off?',
   unclearDiscount: 'Not sure about this discount',
   unclearTax: 'Not sure about this tax',
   unclearPayment: 'Not sure what was already paid',

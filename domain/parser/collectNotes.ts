@@ -1,6 +1,6 @@
 import type { Clause } from './lines/clause';
-import { formatSentence, getSourceTokens } from './lines/describeClause';
-import { joinTokens, type TokenOf } from './token';
+import { formatSentence, getSource } from './lines/describeClause';
+import type { TokenOf } from './token';
 
 /** Returns the announced notes and the note clauses in spoken order, one sentence a line. */
 export function collectNotes(
@@ -8,10 +8,8 @@ export function collectNotes(
   noteClauses: readonly Clause[],
 ): string {
   const announced = statements.map(({ note = '', offset }) => ({ text: note, offset }));
-  const implied = noteClauses
-    .map(getSourceTokens)
-    .map((tokens) => ({ text: joinTokens(tokens), offset: tokens[0]?.offset ?? 0 }));
-  return [...announced, ...implied]
+
+  return [...announced, ...noteClauses.map(getSource)]
     .filter(({ text }) => text !== '')
     .sort((left, right) => left.offset - right.offset)
     .map(({ text }) => formatSentence(text).replace(/[,.]?$/, '.'))

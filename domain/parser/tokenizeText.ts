@@ -19,7 +19,7 @@ import {
   SMALL_NUMBERS,
   TENS,
 } from './vocabulary/numbers';
-import { COMBINED_COSTS } from './vocabulary/prices';
+import { QUALIFIER_PHRASES } from './vocabulary/prices';
 import { UNITS } from './vocabulary/units';
 
 const LIST_MARKER = /^[ \t]*(?:\d{1,3}[.)](?= )|[-*•–·>])/gm;
@@ -96,8 +96,8 @@ function readCompound(tokens: Tokens, index: number): Span | undefined {
   return { end, meaning: { type: 'word' } };
 }
 
-function readCombinedCost(tokens: Tokens, index: number): Span | undefined {
-  const match = matchPhrase(COMBINED_COSTS, tokens, index);
+function readQualifier(tokens: Tokens, index: number): Span | undefined {
+  const match = matchPhrase(QUALIFIER_PHRASES, tokens, index);
   return match && { end: match.end, meaning: { type: 'qualifier' } };
 }
 
@@ -117,7 +117,7 @@ export function tokenizeText(text: string): Token[] {
     (tokens, index) =>
       readCompound(tokens, index) ??
       readAbbreviation(tokens, index) ??
-      readCombinedCost(tokens, index),
+      readQualifier(tokens, index),
   );
   return removeHesitations(words);
 }

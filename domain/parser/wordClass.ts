@@ -14,7 +14,10 @@ import {
   FEE_NOUNS,
   IRREGULAR_PAST_VERBS,
   LABOR_NOUNS,
+  MATERIAL_VERBS,
   NOUN_VERBS,
+  PARTICIPLE_ADJECTIVES,
+  PROFESSIONAL_NOUNS,
   RENTAL_NOUNS,
   SERVICE_NOUNS,
   WORK_VERBS,
@@ -30,6 +33,7 @@ const NOUNS_BY_CLASS = {
   fee: FEE_NOUNS,
   rental: RENTAL_NOUNS,
   service: SERVICE_NOUNS,
+  professional: PROFESSIONAL_NOUNS,
   generic: GENERIC_GOODS,
   bulk: BULK_GOODS,
   supply: SUPPLIES,
@@ -61,18 +65,21 @@ function inflectVerb(base: string): [string, Verb][] {
 }
 
 const VERBS = new Map<string, Verb>([
-  ...[...WORK_VERBS, ...NOUN_VERBS].flatMap(inflectVerb),
+  ...[...WORK_VERBS, ...NOUN_VERBS, ...MATERIAL_VERBS].flatMap(inflectVerb),
   ...[...IRREGULAR_PAST_VERBS].map((base): [string, Verb] => [base, { base, form: 'past' }]),
 ]);
 
 export function getVerb(key: string): Verb | undefined {
-  return VERBS.get(key) ?? (key.startsWith('re') ? VERBS.get(key.slice(2)) : undefined);
+  const hasPrefix = key.startsWith('re') || key.startsWith('un');
+  return VERBS.get(key) ?? (hasPrefix ? VERBS.get(key.slice(2)) : undefined);
 }
 
 /** True for a verb that cannot be read as a noun: "replace", "painted", "regrout". */
 export function isWorkVerb(key: string): boolean {
-  const verb = getVerb(key);
-  return verb?.form === 'past' || (verb?.form === 'base' && !NOUN_VERBS.has(key));
+  if (PARTICIPLE_ADJECTIVES.has(key) || NOUN_VERBS.has(key) || MATERIAL_VERBS.has(key))
+    return false;
+  const form = getVerb(key)?.form;
+  return form ? form !== 'gerund' : /..[^e]ed$/.test(key);
 }
 
 export function isPlural(key: string): boolean {

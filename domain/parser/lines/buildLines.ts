@@ -1,10 +1,11 @@
-import { isAmount, joinTokens } from '@/domain/parser/token';
+import { isAmount } from '@/domain/parser/token';
+import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import { classifyKind, isSurfaceTreatment } from './classifyKind';
+import { classifyKind, type DescriptionClass, getContinuedClass } from './classifyKind';
 import type { Clause } from './clause';
-import { describeClause, getSourceTokens } from './describeClause';
+import { describeClause, getSource } from './describeClause';
 import { createReviewLine, type DraftLine } from './draftLine';
 import { priceClause } from './priceClause';
 import type { BilledQuantity } from './selectQuantity';
@@ -20,21 +21,18 @@ function getDescription(clause: Clause, { token, unit }: BilledQuantity): string
 function findOmission({ price, tokens }: Clause, description: string): ReviewReason | undefined {
   if (!price || price.basis === 'pending' || price.basis === 'repeated') return 'missingPrice';
   if (!description) return 'missingDescription';
-  return tokens.some(({ type }) => type === 'percent' || type === 'terms')
-    ? 'ambiguousNumber'
-    : undefined;
+  return tokens.some(({ key }) => ADJUSTMENT_WORDS.has(key)) ? 'chargeOrCredit' : undefined;
 }
 
-function buildLine(clause: Clause, currency: string, followsTreatment: boolean): DraftLine {
-  const sourceTokens = getSourceTokens(clause);
-  const source = { text: joinTokens(sourceTokens), offset: sourceTokens[0]?.offset ?? 0 };
+function buildLine(clause: Clause, currency: string, continuedClass?: DescriptionClass): DraftLine {
+  const source = getSource(clause);
   const pricing = priceClause(clause, currency);
   if (!pricing) return createReviewLine(source, 'overLimit');
 
   const { quantity, rateMinor, reviewReason } = pricing;
   const description = getDescription(clause, quantity);
   return {
-    kind: classifyKind(clause.tokens, quantity.unit, followsTreatment),
+    kind: classifyKind(clause.tokens, quantity.unit, continuedClass),
     description: description || 'Item',
     quantity: quantity.value,
     unit: quantity.unit,
@@ -49,13 +47,15 @@ function buildLine(clause: Clause, currency: string, followsTreatment: boolean):
 
 /** Builds one line from each clause that has a description, a quantity or a price. */
 export function buildLines(clauses: readonly Clause[], currency: string): DraftLine[] {
-  let followsTreatment = false;
+  let continuedClass: DescriptionClass | undefined;
   return clauses
     .filter(({ tokens, content }) => content.length > 0 || tokens.some(isAmount))
     .map((clause) => {
-      const line = buildLine(clause, currency, followsTreatment);
-      followsTreatment =
-        line.kind !== 'material' && (followsTreatment || isSurfaceTreatment(clause.content));
+      const line = buildLine(clause, currency, continuedClass);
+      continuedClass =
+        line.kind === 'material'
+          ? undefined
+          : (continuedClass ?? getContinuedClass(clause.content));
       return line;
     });
 }

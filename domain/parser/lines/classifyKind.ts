@@ -1,8 +1,12 @@
 import type { LineKind } from '@/domain/lineItem';
 import { getKey, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
-import { CONNECTIVES, DETERMINERS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
+import { CONNECTIVES, OBJECT_STARTS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
 import { CONTAINERS, DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
-import { ACTIVITY_SUFFIXES, TREATMENT_VERBS } from '@/domain/parser/vocabulary/work';
+import {
+  ACTIVITY_SUFFIXES,
+  MATERIAL_VERBS,
+  TREATMENT_VERBS,
+} from '@/domain/parser/vocabulary/work';
 import {
   getNounClass,
   getSingular,
@@ -13,12 +17,13 @@ import {
   type NounClass,
 } from '@/domain/parser/wordClass';
 
-/** A `surface` is goods or work, depending on the lines around it. */
-type DescriptionClass = 'work' | 'fee' | 'goods' | 'surface';
+/** A `surface` or `unlisted` noun is goods, unless it continues the work of the line before it. */
+export type DescriptionClass = 'work' | 'fee' | 'goods' | 'surface' | 'unlisted';
 
 const CLASS_BY_NOUN: Record<NounClass, DescriptionClass> = {
   labor: 'work',
   service: 'work',
+  professional: 'work',
   place: 'work',
   fee: 'fee',
   rental: 'fee',
@@ -51,45 +56,58 @@ function getHeadClass(phrase: string[]): NounClass | undefined {
   const listedClass = getNounClass(phrase.slice(-2).join('_')) ?? getNounClass(head);
   if (listedClass) return listedClass;
   const singular = getSingular(head);
-  if (CONTAINERS.has(singular)) return 'supply';
+  if (CONTAINERS.has(singular) || MATERIAL_VERBS.has(singular)) return 'supply';
   const isActivity =
     getVerb(singular) || ACTIVITY_SUFFIXES.some((suffix) => singular.endsWith(suffix));
   return isActivity ? 'service' : undefined;
 }
 
-/** Any word that takes an object is a verb: "drained the spa", "put up shelves". */
+/** Any word that takes an object is a verb: "drain the spa", "put up shelves". */
 function startsWithVerb(tokens: Tokens): boolean {
-  const contentIndex = tokens.findIndex(isNamingWord);
-  const nextKey = getKey(tokens, contentIndex + 1);
+  const wordIndex = tokens.findIndex(isNamingWord);
   return (
-    DETERMINERS.has(nextKey) ||
-    PARTICLES.has(nextKey) ||
-    tokens.slice(0, contentIndex + 1).some(({ key }) => isWorkVerb(key) || PARTICLES.has(key))
+    OBJECT_STARTS.has(getKey(tokens, wordIndex + 1)) ||
+    tokens.slice(0, wordIndex + 1).some(({ key }) => isWorkVerb(key) || PARTICLES.has(key))
   );
+}
+
+/** True if a word before the head acts on it: "paint trim", but not "paint rollers". */
+function hasVerbBeforeHead(phrase: string[], headClass: NounClass | undefined): boolean {
+  const [first = '', ...modifiers] = phrase.slice(0, -1);
+  if (headClass === 'supply' || headClass === 'bulk' || headClass === 'fee') return false;
+  if (MATERIAL_VERBS.has(first) && headClass === 'surface') return true;
+  const isVerb = (key: string): boolean => getVerb(key) !== undefined && !MATERIAL_VERBS.has(key);
+  return isVerb(first) || modifiers.some((key) => isVerb(key) && key !== 'treated');
 }
 
 export function classifyDescription(tokens: Tokens): DescriptionClass {
   const phrase = getFirstPhrase(tokens);
   const headClass = getHeadClass(phrase);
   if (headClass === 'generic') return 'goods';
-  if (startsWithVerb(tokens) || tokens.some(({ type }) => type === 'qualifier')) return 'work';
-  // "Paint trim" is work, but "paint rollers" and "spray paint" are goods.
-  const hasVerb = phrase
-    .slice(0, -1)
-    .some((key, index) =>
-      index === 0 ? getVerb(key) : isWorkVerb(key) && getVerb(key)?.form === 'base',
-    );
-  if (hasVerb && headClass !== 'supply' && headClass !== 'bulk' && headClass !== 'fee')
-    return 'work';
-  return headClass ? CLASS_BY_NOUN[headClass] : 'goods';
+  // "Shut off valve" is goods, but "tear off" and "take down fence" are work.
+  const hasParticle = PARTICLES.has(getKey(tokens, tokens.findIndex(isNamingWord) + 1));
+  const isWork =
+    startsWithVerb(tokens) ||
+    hasVerbBeforeHead(phrase, headClass) ||
+    (hasParticle && headClass !== 'supply' && headClass !== 'bulk') ||
+    tokens.some(({ type }) => type === 'qualifier');
+  if (isWork) return 'work';
+  return headClass ? CLASS_BY_NOUN[headClass] : 'unlisted';
 }
 
-/** True for cleaning, painting and the like, which the lines after it can continue. */
-export function isSurfaceTreatment(tokens: Tokens): boolean {
-  return tokens.some(({ key }) => TREATMENT_VERBS.has(getVerb(getSingular(key))?.base ?? ''));
+/** Returns the class of bare nouns that, after the work in `tokens`, are more of that work. */
+export function getContinuedClass(tokens: Tokens): DescriptionClass | undefined {
+  if (tokens.some(({ key }) => getNounClass(key) === 'professional')) return 'unlisted';
+  const isTreatment = ({ key }: Token): boolean =>
+    TREATMENT_VERBS.has(getVerb(getSingular(key))?.base ?? '');
+  return tokens.some(isTreatment) ? 'surface' : undefined;
 }
 
-export function classifyKind(tokens: Tokens, unit: string, followsTreatment: boolean): LineKind {
+export function classifyKind(
+  tokens: Tokens,
+  unit: string,
+  continuedClass: DescriptionClass | undefined,
+): LineKind {
   const hasNoun = (nounClass: NounClass): boolean =>
     tokens.some(({ key }) => getNounClass(key) === nounClass);
   if (hasNoun('labor')) return 'labor';
@@ -98,7 +116,5 @@ export function classifyKind(tokens: Tokens, unit: string, followsTreatment: boo
     return descriptionClass === 'fee' && hasNoun('rental') ? 'service' : 'labor';
   }
   if (TIME_UNITS.has(unit) || DISTANCE_UNITS.has(unit) || !tokens.some(isContent)) return 'service';
-  const isGoods =
-    descriptionClass === 'goods' || (descriptionClass === 'surface' && !followsTreatment);
-  return isGoods ? 'material' : 'service';
+  return ['work', 'fee', continuedClass].includes(descriptionClass) ? 'service' : 'material';
 }

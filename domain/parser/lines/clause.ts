@@ -37,7 +37,7 @@ export function appendClause(clause: Clause, next: Clause): void {
   for (const token of next.tokens) clause.tokens.push(token);
   for (const token of next.content) clause.content.push(token);
   for (const quantity of next.quantities) clause.quantities.push(quantity);
-  clause.price ??= next.price;
+  clause.price = next.price ?? clause.price;
   clause.hasNoteCue ||= next.hasNoteCue;
 }
 
@@ -47,4 +47,9 @@ export function isDuration(token: Token | undefined): boolean {
 
 export function isNote(clause: Clause): boolean {
   return clause.hasNoteCue && !clause.price;
+}
+
+/** True for "my rate is $60 an hour", which prices other clauses and bills nothing itself. */
+export function isGeneralRate({ price, content, quantities }: Clause): boolean {
+  return TIME_UNITS.has(price?.unit ?? '') && content.length === 0 && quantities.length === 0;
 }

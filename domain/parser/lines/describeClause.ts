@@ -1,64 +1,93 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { isBoundary, joinTokens, type Token, type Tokens } from '@/domain/parser/token';
-import { CONNECTIVES } from '@/domain/parser/vocabulary/grammar';
-import { CONTAINERS } from '@/domain/parser/vocabulary/units';
-import { getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
+import {
+  getKey,
+  isAmount,
+  isBoundary,
+  joinTokens,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import { CONNECTIVES, INTRODUCTORY_WORDS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
+import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
+import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
+import { getSingular, getVerb, isContent, isFiller } from '@/domain/parser/wordClass';
 
 import { type Clause, isDuration, type Quantity } from './clause';
 
 function trimTokens(tokens: Tokens, isTrimmed: (token: Token) => boolean): Token[] {
-  const isKept = (token: Token): boolean => !isBoundary(token) && !isTrimmed(token);
-  return tokens.slice(tokens.findIndex(isKept), tokens.findLastIndex(isKept) + 1);
+  // A verb keeps its particle: "took down".
+  const isKept = (token: Token, index: number): boolean =>
+    (!isBoundary(token) && !isTrimmed(token)) ||
+    (INTRODUCTORY_WORDS.has(token.key) && PARTICLES.has(getKey(tokens, index + 1)));
+  const end = tokens.findLastIndex(isKept) + 1;
+  const kept = tokens.slice(tokens.findIndex(isKept), end);
+  const isInsideParentheses = kept.findLast(({ text }) => '()'.includes(text))?.text === '(';
+  return isInsideParentheses
+    ? [...kept, ...tokens.slice(end).filter(({ text }) => text === ')')]
+    : kept;
 }
 
 /** Returns the words of `clause` as they were said, without its separator. */
-export function getSourceTokens(clause: Clause): Token[] {
-  return trimTokens(clause.tokens, ({ key }) => CONNECTIVES.has(key));
-}
-
-/** Splits `tokens` where a price, a duration or a sentence break interrupts the description. */
-function splitPhrases(tokens: Tokens, billed: Quantity | undefined): Token[][] {
-  const phrases: Token[][] = [[]];
-  tokens.forEach((token, index) => {
-    // A count is cut out of its phrase ("paint 3 doors"), unless it follows the item it counts.
-    const isAfterItem =
-      token === billed &&
-      CONTAINERS.has(getSingular(tokens[index + 1]?.key ?? '')) &&
-      tokens[index + 2]?.type !== 'word';
-    const isInterruption =
-      token.type === 'price' ||
-      token.type === 'statement' ||
-      token.key === '.' ||
-      isAfterItem ||
-      (token.type === 'quantity' &&
-        isDuration(billed) &&
-        (token === billed || token.role === 'crew'));
-    const isBilledCount =
-      billed?.role !== 'crew' &&
-      (token === billed ||
-        (token.key === 'of' && billed !== undefined && tokens[index - 1] === billed));
-    if (isInterruption) phrases.push([]);
-    else if (!isBilledCount) phrases.at(-1)?.push(token);
-  });
-  return phrases;
+export function getSource(clause: Clause): Pick<Token, 'text' | 'offset'> {
+  const tokens = trimTokens(clause.tokens, ({ key }) => CONNECTIVES.has(key));
+  return { text: joinTokens(tokens), offset: tokens[0]?.offset ?? 0 };
 }
 
 /** Capitalizes `text`, and lowers it first if it was typed in capitals. Models keep their case. */
 export function formatSentence(text: string): string {
   const isUpperCase = text === text.toUpperCase() && /[A-Z]{5}|[A-Z] [A-Z]/.test(text);
-  return upperFirst(
-    isUpperCase ? text.replace(/\b[A-Z']{2,}\b/g, (word) => word.toLowerCase()) : text,
-  );
+  const lowerWords = (): string => text.replace(/\b[A-Z']{2,}\b/g, (word) => word.toLowerCase());
+  return upperFirst(isUpperCase ? lowerWords() : text);
+}
+
+/** Returns the noun that a count has in place of a unit: "shingles 66 bundles", "mowing, 4 visits". */
+function findUnitNoun({ tokens, content }: Clause, count: Quantity | undefined): Token | undefined {
+  const countIndex = count?.unit === 'ea' ? tokens.indexOf(count) : -1;
+  const noun = tokens[countIndex + 1];
+  if (countIndex < 0 || !noun || noun !== content.at(-1) || content.length === 1) return undefined;
+  const previous = tokens[countIndex - 1];
+  if (getVerb(previous?.key ?? '')) return undefined;
+  const isDetached = isBoundary(previous) || previous?.type === 'price';
+  return isDetached || [CONTAINERS, BILLING_NOUNS].some((nouns) => nouns.has(getSingular(noun.key)))
+    ? noun
+    : undefined;
+}
+
+/** Splits `tokens` where a price, a duration or a sentence break interrupts the description. */
+function splitPhrases(tokens: Tokens, billed: Quantity | undefined): Token[][] {
+  const isBilledTime = (token: Token): boolean =>
+    isDuration(billed) && token.type === 'quantity' && (token === billed || token.role === 'crew');
+  // Any other quantity is cut out of its phrase: "paint 200 feet of fence".
+  const isBilledCount = (token: Token | undefined): boolean =>
+    billed !== undefined && billed.role !== 'crew' && token === billed;
+
+  const phrases: Token[][] = [[]];
+  tokens.forEach((token, index) => {
+    if (
+      token.type === 'price' ||
+      token.type === 'statement' ||
+      token.key === '.' ||
+      isBilledTime(token)
+    ) {
+      phrases.push([]);
+    } else if (!isBilledCount(token.key === 'of' ? tokens[index - 1] : token)) {
+      phrases.at(-1)?.push(token);
+    }
+  });
+  return phrases;
 }
 
 /** Returns the description for the client to read, or '' if `clause` has none. */
 export function describeClause(clause: Clause, billed: Quantity | undefined): string {
-  const phrases = splitPhrases(clause.tokens, billed)
-    .filter((phrase) => phrase.some((token) => isContent(token) || token.type === 'quantity'))
-    .map((phrase) => trimTokens(phrase, isFiller));
-  const isLaborWord = (phrase: Tokens): boolean =>
-    phrase.length === 1 && ['labor', 'labour', 'time'].includes(phrase[0]?.key ?? '');
-  const specific = phrases.filter((phrase) => !isLaborWord(phrase));
-  return formatSentence((specific.length > 0 ? specific : phrases).map(joinTokens).join(', '));
+  const unitNoun = findUnitNoun(clause, billed);
+  const phrases = splitPhrases(
+    clause.tokens.filter((token) => token !== unitNoun),
+    billed,
+  )
+    .filter((phrase) => phrase.some((token) => isContent(token) || isAmount(token)))
+    .map((phrase) => joinTokens(trimTokens(phrase, isFiller)));
+  const specific = phrases.filter((phrase) => !PLAIN_LABOR_NOUNS.has(phrase.toLowerCase()));
+  const description = formatSentence((specific.length > 0 ? specific : phrases).join(', '));
+  return unitNoun ? `${description} (per ${getSingular(unitNoun.key)})` : description;
 }

@@ -1,12 +1,12 @@
 import type { SavedLineItem } from '@/domain/lineItem';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 
+import { isGeneralRate } from './clause';
 import type { DraftLine } from './draftLine';
 import { findSavedItem } from './savedPrices';
 
-/** True for "my rate is $60 an hour", which prices other lines and bills nothing itself. */
-function isGeneralRate({ clause, unit }: DraftLine): boolean {
-  return TIME_UNITS.has(unit) && clause?.content.length === 0 && clause.quantities.length === 0;
+function hasGeneralRate({ clause }: DraftLine): boolean {
+  return clause !== undefined && isGeneralRate(clause);
 }
 
 function fillFromSavedItems(line: DraftLine, savedLineItems: readonly SavedLineItem[]): DraftLine {
@@ -37,12 +37,12 @@ export function fillMissingRates(
     if (!source || !(isSameLabor || basis === 'repeated'))
       return fillFromSavedItems(line, savedLineItems);
     usedSources.add(source);
-    const isStated = basis === 'repeated' || isGeneralRate(source);
+    const isStated = basis === 'repeated' || hasGeneralRate(source);
     return {
       ...line,
       rateMinor: source.rateMinor,
       reviewReason: isStated ? undefined : 'repeatedRate',
     };
   });
-  return filledLines.filter((line) => !(usedSources.has(line) && isGeneralRate(line)));
+  return filledLines.filter((line) => !(usedSources.has(line) && hasGeneralRate(line)));
 }

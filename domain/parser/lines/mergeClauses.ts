@@ -4,7 +4,7 @@ import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import { getNounClass, isContent, isWorkVerb } from '@/domain/parser/wordClass';
 
 import { classifyDescription } from './classifyKind';
-import { appendClause, type Clause, isDuration, isNote, SEPARATORS } from './clause';
+import { appendClause, type Clause, isDuration, isGeneralRate, isNote, SEPARATORS } from './clause';
 import { describeClause } from './describeClause';
 import { isSavedDescription } from './savedPrices';
 
@@ -58,11 +58,13 @@ const mergeNote: MergeRule = (clause, next) => {
 const mergeAfterPrice: MergeRule = (clause, next) => {
   const { price } = clause;
   if (!price) return undefined;
-  if (next.price) return false;
+  // "$89, waived" replaces the price.
+  if (next.price) return next.price.value === 0 && !isDescribed(next) && !hasCount(next);
   const quantity = next.quantities.at(-1);
   if (quantity?.role === 'afterRate' || (quantity?.role === 'crew' && !isDescribed(next)))
     return true;
   if (hasCount(next) && !hasCount(clause)) {
+    if (isGeneralRate(clause) && isDescribed(next)) return false;
     if (price.unit) return TIME_UNITS.has(price.unit) === hasDuration(next);
     if (!isDescribed(next)) return !hasDuration(next) || isWork(clause);
   }
@@ -84,6 +86,7 @@ const mergeAfterDuration: MergeRule = (clause, next) => {
 
 /** "Supplies, $55", "Fix faucet, 2 hours at $85", "patch and sand nail holes $60". */
 const mergeAfterDescription: MergeRule = (clause, next) => {
+  if (clause.quantities.at(-1)?.role === 'afterRate') return false;
   if (!isDescribed(next)) return true;
   if (!isDescribed(clause)) return clause.quantities.length > 0;
   const isLabor = hasDuration(next) || getNounClass(next.content[0]?.key ?? '') === 'labor';

@@ -45,8 +45,12 @@ function fitsDecimals(value: number, decimals: number): boolean {
 }
 
 function getPriceValue({ value, ambiguity, basis }: Price, unit: LineUnit): number {
+  if (ambiguity !== 'scale') return value;
+  // A price in the thousands is a round one: "eleven fifty", but not "nineteen ninety-nine".
   const isCents =
-    ambiguity === 'scale' && basis === 'rate' && value > (MAX_RATES_IN_HUNDREDS[unit] ?? 0);
+    basis === 'rate'
+      ? value > (MAX_RATES_IN_HUNDREDS[unit] ?? 0)
+      : value >= 1000 && value % 25 !== 0;
   return isCents ? value / 100 : value;
 }
 

@@ -1,3 +1,4 @@
+import { matchPhrase } from '@/domain/parser/phrase';
 import { getKey, isBoundary, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
 import {
   ARTICLES,
@@ -6,6 +7,7 @@ import {
   PREPOSITIONS,
   SUBJECTS,
 } from '@/domain/parser/vocabulary/grammar';
+import { NOTE_CUES } from '@/domain/parser/vocabulary/statements';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import {
   getNounClass,
@@ -54,6 +56,13 @@ function findTrailingCountEnd(run: Tokens, start: number): number | undefined {
   const index = skipWhile(run, start, isEmptyWord);
   const token = run[index];
   return token?.type === 'quantity' && token.role === 'afterRate' ? index + 1 : undefined;
+}
+
+/** Ends a note before the next item: "customer supplied the faucet | installed it for $120". */
+function findNoteEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
+  const isBeforeCue = (_: Token, index: number): boolean => !matchPhrase(NOTE_CUES, run, index);
+  const cue = matchPhrase(NOTE_CUES, run, skipWhile(run, start, isBeforeCue, priceIndex - start));
+  return cue && findItemStart(run, cue.end, priceIndex);
 }
 
 /** Ends time that has no rate before the next item: "3 hours | the ladder was $229". */
@@ -105,6 +114,7 @@ function splitRun(run: Tokens): Token[][] {
       priceIndex === run.length
         ? run.length
         : (findTrailingCountEnd(run, start) ??
+          findNoteEnd(run, start, priceIndex) ??
           findUnpricedTimeEnd(run, start, priceIndex) ??
           findPricedItemEnd(run, start, priceIndex));
     items.push(run.slice(start, end));

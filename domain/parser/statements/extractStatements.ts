@@ -12,7 +12,8 @@ export function extractStatements(amounts: Tokens, context: ParserContext): Toke
   const { currency, clients } = context;
   // A statement ends the open-ended ones of later passes, so the most exact phrases come first.
   const passes: SpanReader[] = [
-    (tokens, index) => readPaymentTerms(tokens, index) ?? readDueDate(tokens, index, context),
+    (tokens, index, output) =>
+      readPaymentTerms(tokens, index, output) ?? readDueDate(tokens, index, context),
     (tokens, index, output) => readLineEdit(tokens, index, output) ?? readTaxRate(tokens, index),
     readNote,
     (tokens, index, output) =>

@@ -2,27 +2,18 @@
 import { percentSchema } from '@/domain/fieldSchemas';
 import { convertToMinorUnits } from '@/domain/parser/minorUnits';
 import { matchPhrase } from '@/domain/parser/phrase';
+import { type AmountToken, isAmount, type Span, type Tokens } from '@/domain/parser/token';
 import {
-  type AmountToken,
-  isAmount,
-  skipWhile,
-  type Span,
-  type Token,
-  type Tokens,
-} from '@/domain/parser/token';
-import {
-  AMOUNT_FIRST_DISCOUNTS,
-  AMOUNT_FIRST_PAYMENTS,
-  DISCOUNT_REASONS,
+  DISCOUNT_REMARKS,
   DISCOUNTS,
-  PAYMENT_DETAILS,
+  PARTIAL_DISCOUNT_SCOPES,
+  PAYMENT_REMARKS,
   PAYMENTS,
   TAX_RATES,
 } from '@/domain/parser/vocabulary/statements';
-import { isTradeWord } from '@/domain/parser/wordClass';
 
 import { readScope } from './readLineEdit';
-import { createStatementSpan, isAtItemStart, skipRemark } from './statementSpan';
+import { createStatementSpan, matchStatement, skipRemark } from './statementSpan';
 
 /** Above this, a bare number after "tax" is more likely an amount than a rate. */
 const MAX_BARE_TAX_RATE = 25;
@@ -58,31 +49,15 @@ export function readDiscount(
   output: Tokens,
   currency: string,
 ): Span | undefined {
-  const reasonEnd = skipWhile(
-    tokens,
-    index,
-    ({ key }) => DISCOUNT_REASONS.has(key) && key !== 'discount' && key !== 'coupon',
-    3,
-  );
-  const amountFirst = matchPhrase(AMOUNT_FIRST_DISCOUNTS, tokens, index);
-  const match =
-    matchPhrase(DISCOUNTS, tokens, reasonEnd) ??
-    (amountFirst && isAtItemStart(output) && !isAmount(tokens[amountFirst.end])
-      ? amountFirst
-      : undefined);
+  const match = matchStatement(DISCOUNTS, tokens, index, output);
   if (!match) return undefined;
-
-  const amount = tokens.slice(index, match.end).find(isAmount);
-  const type = amount?.type === 'percent' ? 'percent' : 'amount';
-  const value = type === 'percent' ? getPercent(amount) : getMinorUnits(amount, currency);
-  const end = skipRemark(tokens, match.end, DISCOUNT_REASONS);
-  // A document has one discount for all lines, so "10% off the labor" cannot be applied.
-  const namesItem = ({ key }: Token): boolean => isTradeWord(key) && !DISCOUNT_REASONS.has(key);
-  const isPartial =
-    type === 'percent' &&
-    tokens[match.end]?.key === 'on' &&
-    tokens.slice(match.end, end).some(namesItem);
-  return value === undefined || isPartial
+  // A document has one discount for all of its lines, so "10% off the labor" cannot be applied.
+  const scope = matchPhrase(PARTIAL_DISCOUNT_SCOPES, tokens, match.end);
+  const end = skipRemark(tokens, scope?.end ?? match.end, DISCOUNT_REMARKS);
+  const type = match.amount?.type === 'percent' ? 'percent' : 'amount';
+  const value =
+    type === 'percent' ? getPercent(match.amount) : getMinorUnits(match.amount, currency);
+  return value === undefined || (scope && type === 'percent')
     ? createStatementSpan(end, { reviewReason: 'unclearDiscount' })
     : createStatementSpan(end, { fields: { discount: { type, value } } });
 }
@@ -93,20 +68,14 @@ export function readPayment(
   output: Tokens,
   currency: string,
 ): Span | undefined {
-  const amountFirst = matchPhrase(AMOUNT_FIRST_PAYMENTS, tokens, index);
-  const match =
-    matchPhrase(PAYMENTS, tokens, index) ??
-    (amountFirst && isAtItemStart(output) ? amountFirst : undefined);
+  const match = matchStatement(PAYMENTS, tokens, index, output);
   if (!match) return undefined;
-  // In "parts $45 deposit paid $200", the first amount is the price of the parts.
-  if (isAmount(tokens[index]) && !isAtItemStart(output) && isAmount(tokens[match.end]))
-    return undefined;
-
-  const amount = tokens.slice(index, match.end).find(isAmount);
-  if (match.value === 'cost')
+  const { amount } = match;
+  if (match.value === 'cost') {
     return amount && { end: match.end, meaning: { ...amount, type: 'price' } };
+  }
   const amountPaidMinor = match.value === 'received' ? getMinorUnits(amount, currency) : undefined;
-  const end = skipRemark(tokens, match.end, PAYMENT_DETAILS);
+  const end = skipRemark(tokens, match.end, PAYMENT_REMARKS);
   return amountPaidMinor === undefined
     ? createStatementSpan(end, { reviewReason: 'unclearPayment' })
     : createStatementSpan(end, { fields: { amountPaidMinor } });

@@ -64,7 +64,7 @@ function readExemptSubject(tokens: Tokens, index: number, output: Tokens): Span 
   const verbIndex = index + getNounPhrase(tokens, index).length;
   const match = matchPhrase(LINE_EDITS, tokens, verbIndex);
   if (
-    match?.value.action !== 'exemptFromTax' ||
+    match?.value !== 'exemptFromTax' ||
     !isAtItemStart(output) ||
     tokens[match.end]?.type === 'price'
   )
@@ -76,7 +76,7 @@ function readExemptSubject(tokens: Tokens, index: number, output: Tokens): Span 
 function readEditPhrase(tokens: Tokens, index: number): Span | undefined {
   const match = matchPhrase(LINE_EDITS, tokens, index);
   if (!match) return undefined;
-  const { action } = match.value;
+  const action = match.value;
   if (action === 'remove') {
     const remarkStart = skipWhile(tokens, match.end, ({ type }) => type === 'break', 1);
     return createStatementSpan(skipRemark(tokens, remarkStart), { lineEdit: { action, keys: [] } });

@@ -2,15 +2,15 @@ import { matchPhrase } from '@/domain/parser/phrase';
 import { joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
 import { NOTE_CUES, NOTE_PREFIXES, PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
 
-import { createStatementSpan } from './statementSpan';
+import { createStatementSpan, matchStatement } from './statementSpan';
 
 export function hasNoteCue(tokens: Tokens): boolean {
   return tokens.some((_, index) => matchPhrase(NOTE_CUES, tokens, index));
 }
 
 /** Hides the amount or date of a condition ("$500 deposit to start") from the other readers. */
-export function readPaymentTerms(tokens: Tokens, index: number): Span | undefined {
-  const match = matchPhrase(PAYMENT_TERMS, tokens, index);
+export function readPaymentTerms(tokens: Tokens, index: number, output: Tokens): Span | undefined {
+  const match = matchStatement(PAYMENT_TERMS, tokens, index, output);
   return match && { end: match.end, meaning: { type: 'terms' } };
 }
 

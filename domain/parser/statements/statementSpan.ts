@@ -1,5 +1,8 @@
 // Where a statement starts and ends in text that may have no punctuation.
+import { matchPhrase, type PhraseMatch, type PhraseTable } from '@/domain/parser/phrase';
 import {
+  type AmountToken,
+  getKey,
   isAmount,
   isBoundary,
   skipWhile,
@@ -17,14 +20,35 @@ export function createStatementSpan(end: number, statement: Statement): Span {
   return { end, meaning: { type: 'statement', ...statement } };
 }
 
-/** True if no description at the end of `output` is waiting for a price. */
-export function isAtItemStart(output: Tokens): boolean {
-  const previous = output.slice(-MAX_REMARK_LENGTH).findLast((token) => !isEmptyWord(token));
-  return isBoundary(previous) || previous?.type === 'price' || previous?.type === 'number';
+export function canBePrice(token: Token | undefined): boolean {
+  return token?.type === 'price' || token?.type === 'number';
 }
 
-export function isClauseWord({ type, key }: Token): boolean {
-  return type === 'word' && !CONNECTIVES.has(key);
+/** True if no description at the end of `output` is waiting for a price. */
+export function isAtItemStart(output: Tokens): boolean {
+  const recent = output.slice(-MAX_REMARK_LENGTH);
+  const start = recent.findLastIndex((token) => isBoundary(token) || canBePrice(token)) + 1;
+  const isPriced = canBePrice(recent[start - 1]) && PREPOSITIONS.has(getKey(recent, start));
+  return isPriced || recent.slice(start).every(isEmptyWord);
+}
+
+/**
+ * Matches a phrase and finds its amount. A leading amount that prices the words before it starts no
+ * statement ("parts $45 discount $20"), except that "off" always claims its amount.
+ */
+export function matchStatement<Value>(
+  table: PhraseTable<Value>,
+  tokens: Tokens,
+  index: number,
+  output: Tokens,
+): (PhraseMatch<Value> & { amount?: AmountToken }) | undefined {
+  const match = matchPhrase(table, tokens, index);
+  if (!match) return undefined;
+  const isItemPrice =
+    canBePrice(tokens[index]) && getKey(tokens, index + 1) !== 'off' && !isAtItemStart(output);
+  return isItemPrice
+    ? undefined
+    : { ...match, amount: tokens.slice(index, match.end).find(isAmount) };
 }
 
 /**
@@ -36,7 +60,8 @@ export function skipRemark(
   start: number,
   remarkWords: ReadonlySet<string> = new Set(),
 ): number {
-  const firstKey = tokens[start]?.key ?? '';
+  const firstKey = getKey(tokens, start);
+  const isClauseWord = ({ type, key }: Token): boolean => type === 'word' && !CONNECTIVES.has(key);
   const end = skipWhile(tokens, start, isClauseWord, MAX_REMARK_LENGTH);
   if ((PREPOSITIONS.has(firstKey) || SUBJECTS.has(firstKey)) && !isAmount(tokens[end])) return end;
 

@@ -18,6 +18,7 @@ export const HEADINGS = createPhraseTable<Heading>([
     {},
     'free|original|previous|per|water|electric|utility|dump the? estimate|quote|invoice|bill',
     'estimate|quote fee|charge',
+    'this|the? estimate|quote is? good|valid|includes|covers|does|doesnt|expires|assumes|excludes',
     'i|we|will|ill bill|estimate|invoice|quote',
     'off|on|to|of|from the|this bill|invoice',
   ],

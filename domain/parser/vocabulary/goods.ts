@@ -4,7 +4,7 @@ import { createWordSet } from '@/domain/parser/phrase';
 
 /** Name all the goods of a job at once. */
 export const GENERIC_GOODS = createWordSet(
-  'part material supply hardware consumable sundry chemical product goods',
+  'part material supplies hardware consumable sundry chemical product goods',
 );
 
 /** Bought by measure, so "20 ft pipe" is a quantity. */
@@ -16,14 +16,16 @@ export const BULK_GOODS = createWordSet(`
   rock romex salt sand sealant sealer seed silicone soap sod soil solder solution spackle stain stone
   tape thinner thinset topsoil underlayment water wax wire wood wrap
   casing decking drip_edge edging fencing flashing molding moulding netting padding piping sheathing
-  sheeting tubing weatherstripping weather_stripping
+  sheeting tubing weatherstripping weather_stripping backing bedding cladding coping ducting lining
+  matting paneling planking shelving skirting wainscoting stone_dust
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
 export const SUPPLIES = createWordSet(`
   adapter anchor bag bearing blade blanket bolt box bracket brush bushing cap clamp clip cloth
   connector cord coupling cover disc elbow fastener filter fitting gasket hose kit liner nail nut pad
-  ring roller screw spacer spring stake strap string tie tray valve
+  oring plate plug ring roller sandpaper screw shim spacer sponge spring stake strap string tie trap
+  tray valve
 `);
 
 /** Bought by the piece, so "50 gal heater" is a size. */
@@ -34,7 +36,7 @@ export const PIECE_GOODS = createWordSet(`
   ignition igniter key knob ladder light lock motor opener outlet panel plant post pump radiator
   receptacle rod rotor router seal sensor softener starter strip stud switch system tank tarp
   thermostat tire transmission unit vanity washer
-  garbage_disposal new_disposal edge_trim wall_mount tv_mount motor_mount engine_mount
+  garbage_disposal new_disposal edge_trim door_frame door_sweep lock_set wall_mount tv_mount motor_mount engine_mount
   hub_assembly strut_assembly motor_assembly valve_assembly pump_assembly drain_assembly
   burner_assembly arm_assembly headlight_assembly line_set
 `);
@@ -44,7 +46,7 @@ export const SURFACES = createWordSet(`
   baseboard bathtub blind brick bush cabinet carpet chair couch counter countertop door drain drywall
   fascia fence flooring fridge gate gutter hedge microwave mirror oven railing refrigerator rug
   screen shelf shingle shower shrub shutter siding sink sofa soffit stove tile toilet tree trim tub
-  window
+  window desk dresser freezer furniture grass grill mattress piano safe table
 `);
 
 /** Only ever worked on. */

@@ -6,7 +6,12 @@ export const DETERMINERS = createWordSet(
   'a an the my our his her their your this these those some another both all',
 );
 
-export const SUBJECTS = createWordSet('i we he she they you ive weve im ill id theyve hes shes');
+/** Follow a verb, and hardly ever a noun. */
+export const OBJECT_STARTS = createWordSet(...DETERMINERS, 'it them');
+
+export const SUBJECTS = createWordSet(
+  'i we he she they you ive weve im ill id theyve theyre hes shes',
+);
 
 /** Separate two items, or join two parts of one description. */
 export const CONNECTIVES = createWordSet('and & + plus also then but');

@@ -86,8 +86,9 @@ export const TOTAL_WORDS = createWordSet(
   '= total subtotal altogether together balance owes owe owed everything comes',
 );
 
-/** One price covers both, so the "and" does not separate two items. */
-export const COMBINED_COSTS = createPhraseSet(
-  'parts|materials|material and|&|+|/ labor|labour',
-  'labor|labour|time and|&|+|/ parts|materials|material',
+/** Say what one price covers. They are neither items nor two items joined by "and". */
+export const QUALIFIER_PHRASES = createPhraseSet(
+  'parts|materials|material and|&|+|/ labor|labour included?',
+  'labor|labour|time and|&|+|/ parts|materials|material included?',
+  'parts|materials|supplies|labor|labour|paint|tax|vat is|are? included',
 );

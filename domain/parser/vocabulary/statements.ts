@@ -1,6 +1,11 @@
 // Phrases about the document as a whole. Leading grammar ("they already", "and a") need not be
 // listed: a clause that is left with only function words is dropped.
-import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+import {
+  createPhraseSet,
+  createPhraseTable,
+  createWordSet,
+  joinAlternatives,
+} from '@/domain/parser/phrase';
 import type { LineEdit } from '@/domain/parser/token';
 
 const MONEY = '<price>|<number>';
@@ -13,33 +18,23 @@ const SALES_TAX = `sales|state|local? ${TAX}`;
 
 export const TAX_RATES = createPhraseSet(
   `add|apply|charge|include|with? <percent> for? ${SALES_TAX} rate?`,
-  `add|apply|charge|include|with? ${SALES_TAX} rate|it? ${IS} ${AMOUNT}`,
+  `plus|+|add|apply|charge|include|with? ${SALES_TAX} rate|it? ${IS} ${AMOUNT}`,
   'taxed|taxable at <percent>',
   `plus|add|+ ${SALES_TAX}`,
 );
 
-/** `isSubjectBefore`: the lines are named before the phrase, as in "labor is not taxable". */
-export const LINE_EDITS = createPhraseTable<{
-  action: LineEdit['action'];
-  isSubjectBefore?: boolean;
-}>([
+export const LINE_EDITS = createPhraseTable<LineEdit['action']>([
   [
-    { action: 'exemptFromTax' },
+    'exemptFromTax',
     `no|without|zero ${SALES_TAX}`,
     `dont|not charge|add? ${SALES_TAX}`,
     `${PAYER} is|are|theyre? ${TAX} free|exempt`,
-    'not|non taxable|taxed',
-    'nontaxable|untaxed|taxfree|taxexempt|exempt',
+    'is|are? not|non|isnt|arent taxable|taxed',
+    'is|are? nontaxable|untaxed|taxfree|taxexempt|exempt',
   ],
+  ['limitTaxTo', `only charge? ${TAX}`, `${TAX} only`],
   [
-    { action: 'exemptFromTax', isSubjectBefore: true },
-    'is|are not|non taxable|taxed',
-    'isnt|arent taxable|taxed',
-    'is|are nontaxable|untaxed|taxfree|taxexempt|exempt',
-  ],
-  [{ action: 'limitTaxTo' }, `only charge? ${TAX}`, `${TAX} only`],
-  [
-    { action: 'remove' },
+    'remove',
     'scratch|strike|cancel|delete|forget|skip|ignore|disregard that',
     'scratch|strike|cancel|delete|forget|skip|ignore|remove|drop that|the last one|line|item?',
     'take|leave that one? off|out',
@@ -58,25 +53,35 @@ export const NAMED_REMOVALS = createPhraseSet(
 /** Between a tax phrase and the lines that it names: "8% tax on the parts only". */
 export const SCOPE_PREFIXES = createPhraseSet(',? but? only|just? on|for|to the|my?');
 
-const DISCOUNT = 'discount|disc|coupon|credit|rebate|promo';
+const DISCOUNT = 'discount|coupon|credit|rebate|promo';
+
+const DISCOUNT_REASONS = createWordSet(`
+  repeat returning loyal loyalty new first time firsttime regular senior citizen military veteran
+  friend friends family neighbor neighbour referral cash early customer client member contractor
+`);
+const REASON = joinAlternatives(DISCOUNT_REASONS);
 
 export const DISCOUNTS = createPhraseSet(
   `give|gave|knock|knocked|taking? him|her|them? ${AMOUNT} off`,
   `take|took|knock|knocked|shave off ${AMOUNT}`,
   `minus|less|subtract|deduct a|the? ${AMOUNT} ${DISCOUNT}?`,
-  `apply? a? ${DISCOUNT}|discounted it|him|her|them? by? ${IS} -? ${AMOUNT} off?`,
-  `apply|gave? him|her|them? a? <percent> *? *? *? ${DISCOUNT}`,
+  `${REASON}? and? ${REASON}? ${REASON}? ${DISCOUNT} ${IS} -? ${AMOUNT} off?`,
+  `apply|gave? him|her|them? a? ${DISCOUNT}|discounted it|him|her|them? by|of? ${AMOUNT} off?`,
+  `apply|gave? him|her|them? a? ${AMOUNT} *? *? *? ${DISCOUNT}`,
+  'disc ,? <percent>',
 );
 
-/** A discount only if its amount does not price the words before it. */
-export const AMOUNT_FIRST_DISCOUNTS = createPhraseSet(`${MONEY} *? *? *? ${DISCOUNT}`);
+export const PARTIAL_DISCOUNT_SCOPES = createPhraseSet(
+  'on the? labor|labour|parts|materials only?',
+  'the labor|labour|parts|materials only?',
+  'labor|labour|parts|materials only|.',
+);
 
-/** Why a discount is given. */
-export const DISCOUNT_REASONS = createWordSet(`
-  being repeat returning loyal loyalty new first time firsttime regular senior citizen military
-  veteran friend friends family neighbor referral cash customer client discount coupon total bill
-  whole job thing everything
-`);
+/** Words that can follow a discount as part of it. */
+export const DISCOUNT_REMARKS = createWordSet(
+  ...DISCOUNT_REASONS,
+  'being discount coupon total bill whole job thing everything',
+);
 
 const DEPOSIT = 'deposit|downpayment|prepayment|advance|payment';
 const PAID = 'paid|prepaid|received|collected|venmoed|zelled';
@@ -99,6 +104,7 @@ export const PAYMENTS = createPhraseTable<'received' | 'unclear' | 'cost'>([
     `less|minus? the? ${MONEY} down? ${DEPOSIT} ,|was|is|has? he|she|they? already? been? ${PAID}|taken`,
     `less|minus the? ${MONEY} he|she|they? already? ${PAID}`,
     `${PAID} so|to far|date ,? ${MONEY}`,
+    `${MONEY} ${METHOD}? was|is|has? already? been? ${PAID}`,
   ],
   [
     'unclear',
@@ -107,17 +113,12 @@ export const PAYMENTS = createPhraseTable<'received' | 'unclear' | 'cost'>([
     `${PAYER} paid me? by|in|with? ${METHOD}`,
     `${PAYER} paid a|the deposit`,
     `deposit|downpayment ${IS} ${MONEY}`,
+    `${MONEY} deposit|downpayment`,
   ],
 ]);
 
-/** A payment only if its amount does not price the words before it. */
-export const AMOUNT_FIRST_PAYMENTS = createPhraseTable<'received' | 'unclear'>([
-  ['received', `${MONEY} ${METHOD}? was|is|has? already? been? ${PAID}`],
-  ['unclear', `${MONEY} deposit|downpayment`],
-]);
-
 /** How and when a payment was made. */
-export const PAYMENT_DETAILS = createWordSet(
+export const PAYMENT_REMARKS = createWordSet(
   METHOD.replaceAll('|', ' '),
   'up front upfront down deposit advance today yesterday last week far toward towards paid',
 );
@@ -173,4 +174,9 @@ export const NOTE_CUES = createPhraseSet(
   'make sure',
   'customer|client|homeowner|owner|tenant to|wants|asked|declined|supplies|is|was|has',
   'price includes',
+);
+
+/** A priced line with one of these may be money that the client does not owe. */
+export const ADJUSTMENT_WORDS = createWordSet(
+  '<percent> <terms> deposit paid prepaid discount coupon credit refund rebate returned waive',
 );

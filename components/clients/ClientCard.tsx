@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { IconTile } from '@/components/ui/IconTile';
+import { Text } from '@/components/ui/Text';
+import { useRegion } from '@/context/RuntimeContext';
+import type { ClientSummary } from '@/domain/clientList';
+import { formatMoney } from '@/domain/money';
+
+export function ClientCard({ client }: { client: ClientSummary }): ReactElement {
+  const { locale } = useRegion();
+  const { name, archived, balances } = client;
+
+  function renderAmount(
+    label: 'Unpaid' | 'Overdue',
+    amountMinor: number,
+    currency: string,
+  ): ReactElement {
+    const amount = formatMoney(amountMinor, currency, locale);
+    return (
+      <View
+        accessible
+        aria-label={`${label}: ${amount}`}
+        className="min-w-[49%] max-w-full grow pr-2"
+      >
+        <Text variant="caption" tone="on-hero-muted">
+          {balances.length > 1 ? `${label} in ${currency}` : label}
+        </Text>
+        <Text variant="amount" tone={label === 'Overdue' && amountMinor > 0 ? 'accent' : 'on-hero'}>
+          {amount}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <HeroCard className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile initialsOf={name} tone="accent" />
+        <View className="flex-1">
+          <Text role="heading" variant="heading" tone="on-hero">
+            {name}
+          </Text>
+          {balances.length === 0 && (
+            <Text variant="caption" tone="on-hero-muted">
+              Nothing unpaid
+            </Text>
+          )}
+        </View>
+        {archived && <Chip label="Archived" icon="archive-outline" />}
+      </View>
+      {balances.map(({ currency, unpaidMinor, overdueMinor }) => (
+        <View key={currency} className="flex-row flex-wrap border-t border-hero-border pt-3">
+          {renderAmount('Unpaid', unpaidMinor, currency)}
+          {renderAmount('Overdue', overdueMinor, currency)}
+        </View>
+      ))}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Client } from '@/domain/client';
+
+type RowProps = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'selected' | 'trailing'>;
+
+/** A client with one contact detail, which tells two clients of the same name apart. */
+export function ClientContactRow({
+  client,
+  ...rowProps
+}: RowProps & { client: Client }): ReactElement {
+  const [street] = client.address.split('\n');
+
+  return (
+    <ListRow
+      leading={<IconTile initialsOf={client.name} />}
+      title={client.name}
+      subtitle={street || client.email || client.phone}
+      numberOfLines={2}
+      {...rowProps}
+    />
+  );
+}

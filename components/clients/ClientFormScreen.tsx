@@ -1,0 +1,49 @@
+import { type ReactElement, useRef } from 'react';
+
+import {
+  UnsavedChangesGuard,
+  type UnsavedChangesGuardHandle,
+} from '@/components/navigation/UnsavedChangesGuard';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useToast } from '@/components/ui/useToast';
+import type { ClientInput } from '@/domain/client';
+import { useClientForm } from '@/hooks/clients/useClientForm';
+
+import { ClientFields } from './ClientFields';
+import { DuplicateClientSheet } from './DuplicateClientSheet';
+
+interface ClientFormScreenProps {
+  title: string;
+  /** Read on mount only. */
+  initialInput: ClientInput;
+}
+
+export function ClientFormScreen({ title, initialInput }: ClientFormScreenProps): ReactElement {
+  const { showToast } = useToast();
+  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const clientForm = useClientForm(initialInput, () => {
+    showToast('Client saved');
+    guardRef.current?.allowExit();
+    navigateBack();
+  });
+  const { form, isSaving, submitForm } = clientForm;
+
+  return (
+    <Screen>
+      <StackHeader title={title} />
+      <ScrollBody>
+        <ClientFields form={form} />
+      </ScrollBody>
+      <BottomBar>
+        <Button label="Save client" loading={isSaving} onPress={submitForm} />
+      </BottomBar>
+      <DuplicateClientSheet clientForm={clientForm} />
+      <UnsavedChangesGuard ref={guardRef} isDirty={form.formState.isDirty} />
+    </Screen>
+  );
+}

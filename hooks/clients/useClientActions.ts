@@ -1,0 +1,31 @@
+import { useToast } from '@/components/ui/useToast';
+import { useServices } from '@/context/RuntimeContext';
+import { deleteClient, setClientArchived } from '@/db/clients';
+import type { Client } from '@/domain/client';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+
+export function useSetClientArchived(): (change: Pick<Client, 'id' | 'archived'>) => void {
+  const { showToast } = useToast();
+  return useDatabaseMutation(setClientArchived, {
+    onSuccess: (_result, { archived }) =>
+      showToast(archived ? 'Client archived' : 'Client restored'),
+  }).mutate;
+}
+
+export function useDeleteClient(onDeleted: () => void): (id: string) => void {
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  return useDatabaseMutation(deleteClient, {
+    errorMessage: 'Could not delete this client, try again',
+    onSuccess: (outcome) => {
+      // Sync can deliver a document while the confirmation is open.
+      if (outcome === 'hasDocuments') {
+        showToast('This client has documents. Archive them instead', { tone: 'error' });
+        return;
+      }
+      haptics.playFeedback('deleted');
+      showToast('Client deleted');
+      onDeleted();
+    },
+  }).mutate;
+}

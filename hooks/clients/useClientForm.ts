@@ -1,0 +1,50 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+
+import { useServices } from '@/context/RuntimeContext';
+import { saveClient } from '@/db/clients';
+import { saveUniqueClient } from '@/db/saveUniqueClient';
+import { type Client, type ClientInput, clientInputSchema } from '@/domain/client';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+
+export interface ClientForm {
+  form: UseFormReturn<ClientInput>;
+  isSaving: boolean;
+  /** Validates and saves, unless another client has the name. */
+  submitForm: () => Promise<void>;
+  /** The client whose name stopped the last submission. */
+  existingClient: Client | null;
+  saveDuplicate: () => void;
+  dismissDuplicate: () => void;
+}
+
+export function useClientForm(
+  defaultValues: ClientInput,
+  onSaved: (client: Client) => void,
+): ClientForm {
+  const { haptics } = useServices();
+  const form = useForm({ resolver: zodResolver(clientInputSchema), defaultValues });
+  const [existingClient, setExistingClient] = useState<Client | null>(null);
+
+  function handleSaved(client: Client): void {
+    setExistingClient(null);
+    haptics.playFeedback('saved');
+    onSaved(client);
+  }
+
+  const uniqueSave = useDatabaseMutation(saveUniqueClient, {
+    onSuccess: ({ outcome, client }) =>
+      outcome === 'saved' ? handleSaved(client) : setExistingClient(client),
+  });
+  const duplicateSave = useDatabaseMutation(saveClient, { onSuccess: handleSaved });
+
+  return {
+    form,
+    isSaving: uniqueSave.isPending || duplicateSave.isPending,
+    submitForm: form.handleSubmit((input) => uniqueSave.mutate(input)),
+    existingClient,
+    saveDuplicate: () => duplicateSave.mutate(form.getValues()),
+    dismissDuplicate: () => setExistingClient(null),
+  };
+}

@@ -1,0 +1,117 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useNavigation } from 'expo-router';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  UnsavedChangesGuard,
+  type UnsavedChangesGuardHandle,
+} from '@/components/navigation/UnsavedChangesGuard';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@/domain/documentStatus';
+import type { CaptureDraft } from '@/domain/unsavedDraft';
+import { useCapture } from '@/hooks/capture/useCapture';
+
+import { DictationControls } from './DictationControls';
+import { DictationNotice } from './DictationNotice';
+import { DraftPreview } from './DraftPreview';
+import { JobExamples } from './JobExamples';
+import { JobTextBox } from './JobTextBox';
+import { OnlineSpeechSheet } from './OnlineSpeechSheet';
+import { QuotaNotice } from './QuotaNotice';
+
+const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] }));
+
+interface CaptureFormProps {
+  documentId: string;
+  initialDraft: CaptureDraft;
+  startsListening?: boolean;
+}
+
+export function CaptureForm({
+  documentId,
+  initialDraft,
+  startsListening = false,
+}: CaptureFormProps): ReactElement {
+  const navigation = useNavigation();
+  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const capture = useCapture(documentId, initialDraft);
+  const { dictation, hasText, previewDraft, type } = capture;
+  const { setText, startListening, stopListening } = dictation.getState();
+  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isBlank = !hasText && !isListening;
+
+  useEffect(() => {
+    if (startsListening) void startListening();
+  }, [startsListening, startListening]);
+
+  // The microphone is off while the guard asks about the text.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void stopListening()),
+    [navigation, stopListening],
+  );
+
+  const { mutate: openEditor, isPending } = useMutation({
+    mutationFn: capture.writeEditorDraft,
+    onSuccess(isWritten) {
+      if (!isWritten) return;
+      guardRef.current?.allowExit();
+      router.replace(`/documents/${documentId}`);
+    },
+  });
+
+  return (
+    <Screen>
+      <StackHeader title="Describe the job" left="close" />
+      <ScrollBody>
+        <SegmentedControl
+          label="Document type"
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={capture.selectType}
+        />
+        {type === 'invoice' && <QuotaNotice />}
+        <DictationNotice dictation={dictation} />
+        <JobTextBox dictation={dictation} error={previewDraft.limitMessage} />
+        <DraftPreview
+          title="Draft so far"
+          draft={previewDraft}
+          type={type}
+          isListening={isListening}
+        />
+        {!hasText && (
+          <JobExamples
+            currency={previewDraft.input.currency}
+            onSelect={isListening ? undefined : setText}
+          />
+        )}
+      </ScrollBody>
+      <BottomBar variant="plain">
+        <DictationControls dictation={dictation}>
+          <Button
+            label={isBlank ? `Start with a blank ${type}` : 'Make draft'}
+            variant={isBlank ? 'secondary' : 'primary'}
+            loading={isPending}
+            disabled={previewDraft.limitMessage !== null}
+            onPress={openEditor}
+          />
+        </DictationControls>
+      </BottomBar>
+      <OnlineSpeechSheet dictation={dictation} />
+      <UnsavedChangesGuard
+        ref={guardRef}
+        isDirty={hasText}
+        title="Keep this job for later?"
+        message="It will wait for you on Home, so you can finish it any time."
+        saveLabel="Keep for later"
+        onSave={capture.keepText}
+        onDiscard={capture.discardText}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { Text } from '@/components/ui/Text';
+import { type DictationState, type DictationStore, isVoiceBlocked } from '@/store/dictationStore';
+
+import { MicButton } from './MicButton';
+
+const COMPACT_DIAMETER = 52;
+const MAX_DIAMETER = 104;
+const DIAMETER_PER_WINDOW_HEIGHT = 0.12;
+/** In a window this short, at the current font scale, a large microphone would hide the draft. */
+const COMPACT_WINDOW_HEIGHT = 620;
+
+interface DictationControlsProps {
+  dictation: DictationStore;
+  /** Always puts a small microphone beside `children`. */
+  isCompact?: boolean;
+  /** The primary button. */
+  children: ReactNode;
+}
+
+function getCaption({ listeningMode, problem, text }: DictationState): string {
+  if (listeningMode === 'onDevice') return 'Listening. Your voice stays on this phone.';
+  if (listeningMode === 'online') return 'Listening with your phone’s online recognition.';
+  if (isVoiceBlocked(problem)) return 'Voice is off. Typing works the same way.';
+  return text.trim() === '' ? 'Tap and say the job' : 'Tap to say more';
+}
+
+export function DictationControls({
+  dictation,
+  isCompact = false,
+  children,
+}: DictationControlsProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const caption = (
+    <Text variant="caption" tone="muted" className="text-center">
+      {useStore(dictation, getCaption)}
+    </Text>
+  );
+
+  if (isCompact || isKeyboardVisible || height / fontScale < COMPACT_WINDOW_HEIGHT) {
+    return (
+      <>
+        {isListening && caption}
+        <View className="flex-row items-center gap-4">
+          <MicButton dictation={dictation} diameter={COMPACT_DIAMETER} />
+          <View className="flex-1">{children}</View>
+        </View>
+      </>
+    );
+  }
+
+  const diameter = Math.min(MAX_DIAMETER, Math.round(height * DIAMETER_PER_WINDOW_HEIGHT));
+  return (
+    <>
+      <View className="-my-2 items-center" style={{ paddingVertical: diameter / 4 }}>
+        <MicButton dictation={dictation} diameter={diameter} />
+      </View>
+      {caption}
+      {children}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { LineRow } from '@/components/lines/LineRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { useRegion } from '@/context/RuntimeContext';
+import type { DocumentType } from '@/domain/documentStatus';
+import { formatCount } from '@/domain/formatCount';
+import type { JobDraft } from '@/domain/jobDraft';
+import { formatMoney } from '@/domain/money';
+import { computeDocumentTotals } from '@/domain/totals';
+
+import { DraftChips } from './DraftChips';
+
+/** Keeps the line that is being spoken in view. */
+const LISTENING_LINE_COUNT = 3;
+/** Bounds the rendering that one keystroke causes. The editor shows every line. */
+const TYPING_LINE_COUNT = 30;
+
+interface DraftPreviewProps {
+  /** Precedes the total of the whole document. */
+  title: string;
+  draft: JobDraft;
+  type: DocumentType;
+  isListening: boolean;
+}
+
+export const DraftPreview = memo(function DraftPreview({
+  title,
+  draft,
+  type,
+  isListening,
+}: DraftPreviewProps): ReactElement {
+  const { locale } = useRegion();
+  const { lines, notes } = draft.job;
+  const { currency } = draft.input;
+  const total = formatMoney(computeDocumentTotals(draft.input).total, currency, locale);
+  const maxLineCount = isListening ? LISTENING_LINE_COUNT : TYPING_LINE_COUNT;
+  const hiddenLineCount = Math.max(0, lines.length - maxLineCount);
+
+  return (
+    <>
+      {lines.length > 0 && <SectionHeader title={title} value={total} />}
+      <DraftChips draft={draft} type={type} />
+      {lines.length > 0 && (
+        <RowGroup>
+          {hiddenLineCount > 0 && (
+            <Text variant="caption" tone="muted" className="px-4 py-1.5 text-center">
+              {formatCount(hiddenLineCount, 'earlier line')}
+            </Text>
+          )}
+          {lines.slice(hiddenLineCount).map((line, index) => (
+            // Keyed by position, so that a line fades in once and not at every new word.
+            <Animated.View key={hiddenLineCount + index} entering={FadeIn}>
+              <LineRow line={line} currency={currency} />
+            </Animated.View>
+          ))}
+        </RowGroup>
+      )}
+      {Boolean(notes) && (
+        <RowGroup>
+          <ListRow icon="reader-outline" title="Notes" subtitle={notes} numberOfLines={3} />
+        </RowGroup>
+      )}
+    </>
+  );
+});

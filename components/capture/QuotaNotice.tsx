@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { countRemainingInvoices } from '@/domain/quota';
+import { useQuota } from '@/hooks/useQuota';
+
+export function QuotaNotice(): ReactElement | null {
+  const quota = useQuota();
+  if (!quota || countRemainingInvoices(quota) > 0) return null;
+
+  return (
+    <Banner
+      title="No free invoices left this month"
+      message="You can still make the draft, and it waits until you can save it. Estimates are always free."
+      action={{ label: 'Get more invoices', onPress: () => router.navigate('/upgrade') }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { countDaysBetween } from './calendarDate';
+import type { DocumentInput } from './document';
+import { MAX_JOB_TEXT_LENGTH } from './limits';
+import { createLineInput } from './lineItem';
+import type { ParsedJob } from './parser/types';
+import { alignTermsWithDueDays } from './paymentTerms';
+
+function appendParagraph(text: string, paragraph = ''): string {
+  return paragraph === '' ? text : `${text.trimEnd()}\n${paragraph}`.trim();
+}
+
+function getClientChanges({ clientId, clientName }: ParsedJob): Partial<DocumentInput> {
+  if (clientId) return { clientId, newClientName: null };
+  return clientName ? { clientId: null, newClientName: clientName } : {};
+}
+
+function getDueDateChanges(input: DocumentInput, { dueDate }: ParsedJob): Partial<DocumentInput> {
+  if (!dueDate) return {};
+  const dueDays = countDaysBetween(input.issueDate, dueDate);
+  return { dueDate, terms: alignTermsWithDueDays(input.terms, dueDays) };
+}
+
+/**
+ * Appends the lines and notes of `job` to `input`, and replaces the other fields that it states.
+ * `job.type` is not applied, because the type of a saved document is locked.
+ */
+export function applyParsedJob(
+  input: DocumentInput,
+  job: ParsedJob,
+  jobText: string,
+): DocumentInput {
+  const sourceText = appendParagraph(input.sourceText ?? '', jobText);
+  return {
+    ...input,
+    ...getClientChanges(job),
+    ...getDueDateChanges(input, job),
+    lines: [...input.lines, ...job.lines.map((line) => createLineInput(line))],
+    notes: appendParagraph(input.notes, job.notes),
+    discountType: job.discount?.type ?? input.discountType,
+    discountValue: job.discount?.value ?? input.discountValue,
+    taxRate: job.taxRate ?? input.taxRate,
+    amountPaidMinor: job.amountPaidMinor ?? input.amountPaidMinor,
+    // The user cannot shorten the stored transcript, so its oldest part gives way at the limit.
+    sourceText: sourceText.slice(-MAX_JOB_TEXT_LENGTH) || null,
+  };
+}

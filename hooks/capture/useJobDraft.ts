@@ -1,0 +1,48 @@
+import { useDeferredValue, useId, useMemo } from 'react';
+
+import { useRegion } from '@/context/RuntimeContext';
+import { getParserRecords, type ParserRecords } from '@/db/parserRecords';
+import type { DocumentInput } from '@/domain/document';
+import { createJobDraft, type JobDraft } from '@/domain/jobDraft';
+import { useToday } from '@/hooks/useClock';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+const NO_RECORDS: ParserRecords = { clients: [], savedLineItems: [] };
+
+interface JobDraftState {
+  /** For display. It can trail `text`, so that parsing never delays a keystroke. */
+  previewDraft: JobDraft;
+  /** Waits for the saved clients and prices, if they are still loading. */
+  createFinalDraft: (finalText: string) => Promise<JobDraft>;
+}
+
+/** Applies `text` to `baseInput`. Saved clients and prices load once, when `enabled` is first true. */
+export function useJobDraft(text: string, baseInput: DocumentInput, enabled = true): JobDraftState {
+  const { currency, issueDate } = baseInput;
+  const { locale } = useRegion();
+  const today = useToday();
+  // A due date cannot precede the issue date.
+  const referenceDate = issueDate > today ? issueDate : today;
+  const { data: records, refetch } = useDatabaseQuery(
+    ['parserRecords', currency, useId()],
+    (session) => getParserRecords(session, currency),
+    { enabled, staleTime: 'static' },
+  );
+  const context = useMemo(
+    () => ({ referenceDate, locale, currency, ...(records ?? NO_RECORDS) }),
+    [referenceDate, locale, currency, records],
+  );
+
+  const deferredText = useDeferredValue(text);
+  const previewDraft = useMemo(
+    () => createJobDraft(deferredText, baseInput, context),
+    [deferredText, baseInput, context],
+  );
+
+  async function createFinalDraft(finalText: string): Promise<JobDraft> {
+    const loadedRecords = records ?? (await refetch()).data;
+    return createJobDraft(finalText, baseInput, { ...context, ...loadedRecords });
+  }
+
+  return { previewDraft, createFinalDraft };
+}

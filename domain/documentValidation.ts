@@ -30,6 +30,8 @@ interface StoredDocument extends DocumentContent, DocumentTotals {
   lines: readonly (LineContent & { amountMinor: number })[];
 }
 
+export const OVERPAID_MESSAGE = 'Enter an amount no higher than the total';
+
 const TOTAL_FIELDS = ['subtotal', 'discountTotal', 'taxTotal', 'total'] as const;
 
 function addIssue(context: z.RefinementCtx, field: string, message: string): void {
@@ -51,7 +53,7 @@ export function checkDocumentContent(document: DocumentContent, context: z.Refin
     addIssue(context, 'lines', AMOUNT_TOO_LARGE_MESSAGE);
   }
   if (document.amountPaidMinor > total) {
-    addIssue(context, 'amountPaidMinor', 'Enter an amount no higher than the total');
+    addIssue(context, 'amountPaidMinor', OVERPAID_MESSAGE);
   }
 }
 

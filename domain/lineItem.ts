@@ -55,8 +55,10 @@ export type LineInput = z.infer<typeof lineInputSchema>;
 export const lineItemSchema = lineInputSchema.extend({ amountMinor: amountMinorSchema });
 export type LineItem = z.infer<typeof lineItemSchema>;
 
+export const TOO_MANY_LINES_MESSAGE = `Keep this to ${MAX_LINE_COUNT} lines or fewer`;
+
 export function createLineListSchema<Line extends z.ZodType>(lineSchema: Line): z.ZodArray<Line> {
-  return z.array(lineSchema).max(MAX_LINE_COUNT, `Keep this to ${MAX_LINE_COUNT} lines or fewer`);
+  return z.array(lineSchema).max(MAX_LINE_COUNT, TOO_MANY_LINES_MESSAGE);
 }
 
 /** Returns a line with a new id: blank, or a copy of a parsed, preset or saved line. */

@@ -7,6 +7,8 @@ const PAYMENT_PERIOD_PATTERN =
 
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, month: 30 };
 
+export const COMMON_DUE_DAYS = [0, 7, 14, 30, 60];
+
 export function formatNetTerms(dueDays: number): string {
   return dueDays > 0 ? `Net ${dueDays}` : 'Due on receipt';
 }
@@ -29,4 +31,11 @@ export function parseTermsDueDays(terms: string): number | null {
   const [, , count = '0', unit = 'day'] = periodMatch;
   const dueDays = Number(count) * (DAYS_PER_UNIT[unit] ?? 1);
   return Number.isNaN(dueDays) ? null : dueDays;
+}
+
+/** Like `alignTermsWithDueDays`, but adds a payment period to `terms` that state none. */
+export function setTermsDueDays(terms: string, dueDays: number): string {
+  const alignedTerms = alignTermsWithDueDays(terms, dueDays);
+  if (parseTermsDueDays(alignedTerms) !== null) return alignedTerms;
+  return `${formatNetTerms(dueDays)}\n${terms}`.trim();
 }

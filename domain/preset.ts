@@ -18,5 +18,7 @@ export const presetInputSchema = z.object({
 });
 export type PresetInput = z.infer<typeof presetInputSchema>;
 
+export const presetNameFormSchema = presetInputSchema.pick({ name: true });
+
 export const presetSchema = presetInputSchema.extend(recordMetadataShape);
 export type Preset = z.infer<typeof presetSchema>;

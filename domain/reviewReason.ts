@@ -20,6 +20,7 @@ export const REVIEW_REASONS = {
   unclearDueDate: 'Not sure about this due date',
   unclearCorrection: 'Not sure what to take out',
   priceInNote: 'A note, or something to bill?',
+  presetCurrency: 'The preset is in another currency',
 } as const;
 
 export type ReviewReason = keyof typeof REVIEW_REASONS;

@@ -1,4 +1,4 @@
-import type { DocumentInput } from './document';
+import type { Document, DocumentInput } from './document';
 import type { DocumentType } from './documentStatus';
 
 export interface CaptureDraft {
@@ -22,3 +22,8 @@ export interface UnsavedDraft {
   content: DraftContent;
   updatedAt: string;
 }
+
+/** What an editor opens: an unsaved draft, a saved document, or unsaved edits to one. */
+export type EditorSource =
+  | { draftInput: DocumentInput; savedDocument: null }
+  | { draftInput: DocumentInput | null; savedDocument: Document };

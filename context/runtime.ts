@@ -3,6 +3,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type Database, openDatabase } from '@/db/database';
 import { initializeInstallation, isInstallationInitialized } from '@/db/installation';
 import { getRegionSettings, type RegionSettings } from '@/domain/region';
+import { finishPendingDeletion } from '@/privacy/deleteAllData';
+import { startLaunchCleanup } from '@/privacy/launchCleanup';
 import type { Services } from '@/services/Services';
 import { createPrivacyStore, type PrivacyStore } from '@/store/privacyStore';
 
@@ -17,6 +19,7 @@ export interface Runtime extends SyncLifecycle {
   database: Database;
   queryClient: QueryClient;
   privacyStore: PrivacyStore;
+  stopLaunchCleanup: () => void;
   stopEntitlementChecks: () => void;
 }
 
@@ -36,7 +39,9 @@ async function initializeFirstLaunch(
 
 export async function startRuntime(services: Services): Promise<Runtime> {
   const region = getRegionSettings(services.device);
+  const hasUnconfirmedDeletion = await finishPendingDeletion(services);
   const privacyStore = await createPrivacyStore(services);
+  privacyStore.setState({ hasUnconfirmedDeletion });
   const database = await openDatabase(await services.sqlite.openConnection());
   try {
     await initializeFirstLaunch(database, services, region);
@@ -49,6 +54,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
       database,
       queryClient,
       privacyStore,
+      stopLaunchCleanup: startLaunchCleanup(database, services.files),
       stopEntitlementChecks,
       ...syncLifecycle,
     };
@@ -59,6 +65,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 }
 
 export async function stopRuntime(runtime: Runtime): Promise<void> {
+  runtime.stopLaunchCleanup();
   runtime.stopEntitlementChecks();
   await runtime.stopSync();
   runtime.queryClient.clear();

@@ -15,6 +15,8 @@ import type { Services } from '@/services/Services';
 export interface PrivacyState {
   prefs: PrivacyPrefs;
   channelUsage: ChannelUsage;
+  /** True from the launch that finishes "Delete all local data" until the user has been told. */
+  hasUnconfirmedDeletion: boolean;
   /** Applies `changes` at once. Returns false, after reverting them, if they cannot be saved. */
   updatePrefs: (changes: Partial<PrivacyPrefs>) => Promise<boolean>;
   recordChannelUse: (channel: keyof ChannelUsage) => void;
@@ -39,6 +41,7 @@ export async function createPrivacyStore({
   const store = createStore<PrivacyState>(() => ({
     prefs: savedPrefs,
     channelUsage: savedChannelUsage,
+    hasUnconfirmedDeletion: false,
     updatePrefs: (changes) => updateMutex.runExclusive(() => updatePrefs(changes)),
     recordChannelUse,
     reportError,

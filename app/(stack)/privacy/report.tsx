@@ -1,0 +1,1 @@
+export { CrashReportScreen as default } from '@/components/privacy/CrashReportScreen';

@@ -1,0 +1,1 @@
+export { SentDataScreen as default } from '@/components/privacy/SentDataScreen';

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { describeDocumentLocation, mayHaveSyncedCopy } from '@/domain/privacy/privacySummaries';
+import { usePrivacyConditions } from '@/hooks/privacy/usePrivacyConditions';
+
+import { DataRows } from './DataRows';
+import { DeleteAllSheet } from './DeleteAllSheet';
+import { DeleteSyncedCopySheet } from './DeleteSyncedCopySheet';
+import { PrivacyHero } from './PrivacyHero';
+import { SharingRows } from './SharingRows';
+
+export function PrivacyScreen(): ReactElement {
+  const conditions = usePrivacyConditions();
+  const [openSheet, setOpenSheet] = useState<'deleteAll' | 'deleteSyncedCopy' | null>(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  return (
+    <Screen>
+      <StackHeader title="Privacy" />
+      {conditions && (
+        <>
+          <ScrollBody>
+            <PrivacyHero icon="shield-checkmark" {...describeDocumentLocation(conditions)} />
+            <SectionHeader title="What you share" />
+            <SharingRows conditions={conditions} />
+            <SectionHeader title="Your data" />
+            <DataRows
+              conditions={conditions}
+              onDeleteSyncedCopy={() => setOpenSheet('deleteSyncedCopy')}
+              onDeleteAll={() => setOpenSheet('deleteAll')}
+            />
+            <TextButton
+              label="Read the privacy notice"
+              className="self-center"
+              onPress={() => router.navigate('/privacy/notice')}
+            />
+          </ScrollBody>
+          <DeleteSyncedCopySheet visible={openSheet === 'deleteSyncedCopy'} onClose={closeSheet} />
+          <DeleteAllSheet
+            visible={openSheet === 'deleteAll'}
+            hasSyncedCopy={mayHaveSyncedCopy(conditions)}
+            onClose={closeSheet}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  UnsavedChangesGuard,
+  type UnsavedChangesGuardHandle,
+} from '@/components/navigation/UnsavedChangesGuard';
+import type { EditorSource } from '@/domain/unsavedDraft';
+import { EditorCommandsContext, EditorStoreContext } from '@/hooks/editor/EditorContext';
+import { useCreateEditorCommands } from '@/hooks/editor/useCreateEditorCommands';
+import { useEditorRouteParams } from '@/hooks/editor/useEditorRouteParams';
+import { useDocument } from '@/hooks/useDocument';
+import { createEditorStore, selectIsBlank } from '@/store/editorStore';
+
+interface EditorProviderProps {
+  source: EditorSource;
+  children: ReactNode;
+}
+
+/** Owns the state of one open document, and asks before its unsaved edits are left behind. */
+export function EditorProvider({ source, children }: EditorProviderProps): ReactElement {
+  const [store] = useState(() => createEditorStore(source));
+  const initialInput = store.getInitialState().input;
+  const savedDocument = useDocument(initialInput.id).data;
+  const hasUnsavedWork = useStore(
+    store,
+    (state) => state.isDirty && !selectIsBlank(state, initialInput),
+  );
+  const type = useStore(store, (state) => state.input.type);
+  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const commands = useCreateEditorCommands(store, () => guardRef.current?.allowExit());
+  useEditorRouteParams(store, commands.saveDocument);
+
+  // The status, and after a sync anything else, can change while the editor is open.
+  useEffect(() => {
+    if (savedDocument) store.getState().actions.setSavedDocument(savedDocument);
+  }, [store, savedDocument]);
+
+  const firstSaveWording = {
+    title: `Save this ${type}?`,
+    message: 'It hasn’t been saved yet. If you discard it, its lines and details are gone.',
+    saveLabel: `Save ${type}`,
+  };
+
+  return (
+    <EditorStoreContext value={store}>
+      <EditorCommandsContext value={commands}>{children}</EditorCommandsContext>
+      <UnsavedChangesGuard
+        ref={guardRef}
+        isDirty={hasUnsavedWork}
+        onSave={commands.saveDocument}
+        onDiscard={commands.deleteDraft}
+        {...(savedDocument === null && firstSaveWording)}
+      />
+    </EditorStoreContext>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { DictateSheet } from '@/components/capture/DictateSheet';
+import type { SheetVisibilityProps } from '@/components/forms/SheetSlot';
+import { useEditorActions, useEditorState } from '@/hooks/editor/EditorContext';
+
+export function EditorDictateSheet(sheetProps: SheetVisibilityProps): ReactElement {
+  const { updateInput } = useEditorActions();
+  const input = useEditorState((state) => state.input);
+
+  return <DictateSheet {...sheetProps} input={input} onApply={updateInput} />;
+}

@@ -1,0 +1,49 @@
+import type { DocumentInput } from './document';
+import { alignDueDateWithTerms, getDueDays } from './documentEdits';
+import { createLineInput, type LineInput } from './lineItem';
+import { alignTermsWithDueDays, parseTermsDueDays } from './paymentTerms';
+import type { PresetInput } from './preset';
+
+/** Appends `addition` on a new line, unless one of the two texts already contains the other. */
+function mergeText(text: string, addition: string): string {
+  if (text.includes(addition)) return text;
+  return addition.includes(text) ? addition : `${text}\n${addition}`;
+}
+
+/** There is no exchange rate, so a price in another currency is cleared and its line flagged. */
+function createPresetLines(preset: PresetInput, currency: string): LineInput[] {
+  return preset.lines.map((line) =>
+    createLineInput(
+      preset.currency === currency
+        ? line
+        : { ...line, rateMinor: 0, needsReview: true, reviewReason: 'presetCurrency' },
+    ),
+  );
+}
+
+/** The preset's terms replace the default ones. Terms that the user chose keep their due date. */
+function applyPresetTerms(
+  input: DocumentInput,
+  terms: string,
+  defaultTerms: string,
+): DocumentInput {
+  if (terms === '') return input;
+  if (input.terms === '' || input.terms === defaultTerms) {
+    return alignDueDateWithTerms({ ...input, terms });
+  }
+  const dueDays = input.type === 'invoice' ? getDueDays(input) : parseTermsDueDays(input.terms);
+  const addedTerms = dueDays === null ? terms : alignTermsWithDueDays(terms, dueDays);
+  return { ...input, terms: mergeText(input.terms, addedTerms) };
+}
+
+export function applyPreset(
+  input: DocumentInput,
+  preset: PresetInput,
+  defaultTerms: string,
+): DocumentInput {
+  return {
+    ...applyPresetTerms(input, preset.terms, defaultTerms),
+    lines: [...input.lines, ...createPresetLines(preset, input.currency)],
+    notes: mergeText(input.notes, preset.notes),
+  };
+}

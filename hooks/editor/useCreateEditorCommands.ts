@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+
+import { navigateBack } from '@/components/ui/navigateBack';
+import { useToast } from '@/components/ui/useToast';
+import { putUnsavedDraft } from '@/db/unsavedDrafts';
+import type { Document, DocumentInput } from '@/domain/document';
+import { alignDueDateWithTerms, createSeparateInput } from '@/domain/documentEdits';
+import { createConversionInput } from '@/domain/documentInput';
+import type { DocumentStatus } from '@/domain/documentStatus';
+import { useToday } from '@/hooks/useClock';
+import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useDocumentActions } from '@/hooks/useDocumentActions';
+import type { EditorStore } from '@/store/editorStore';
+
+import { useEditorAutosave } from './useEditorAutosave';
+import { useEditorSave } from './useEditorSave';
+
+/** The first five save unsaved edits before they act, and resolve to false if that fails. */
+export interface EditorCommands {
+  saveDocument: () => Promise<boolean>;
+  openPreview: () => Promise<boolean>;
+  changeStatus: (status: DocumentStatus) => Promise<boolean>;
+  convertToInvoice: () => Promise<boolean>;
+  duplicateDocument: () => Promise<boolean>;
+  /** Moves edits that cannot be saved to this document into a new one. */
+  saveSeparately: () => Promise<void>;
+  deleteDraft: () => Promise<void>;
+  /** Leaves the editor and drops any unsaved edits, without asking. */
+  closeEditor: () => void;
+}
+
+/** Called once for each editor. `allowExit` disables its unsaved changes guard. */
+export function useCreateEditorCommands(store: EditorStore, allowExit: () => void): EditorCommands {
+  const today = useToday();
+  const { showToast } = useToast();
+  const documentActions = useDocumentActions();
+  const { deleteDraft } = useEditorAutosave(store);
+  const saveThen = useEditorSave(store);
+  const draftCreation = useDatabaseMutation((session, input: DocumentInput, now) =>
+    putUnsavedDraft(session, { documentId: input.id, content: { stage: 'editor', input } }, now),
+  );
+
+  /** The new editor saves `input`, so that Upgrade opens above it if the quota is used up. */
+  async function replaceEditor(input: DocumentInput): Promise<void> {
+    try {
+      await draftCreation.mutateAsync(input);
+    } catch {
+      // The mutation has reported the failure in a toast.
+      return;
+    }
+    await deleteDraft();
+    allowExit();
+    router.replace(`/documents/${input.id}?save=1`);
+  }
+
+  function convertEstimate(estimate: Document): Promise<void> {
+    return replaceEditor(alignDueDateWithTerms(createConversionInput(estimate, today)));
+  }
+
+  return {
+    saveDocument: () => saveThen(({ number }) => showToast(`${number} saved`)),
+    openPreview: () => saveThen(({ id }) => router.navigate(`/documents/${id}/preview`)),
+    changeStatus: (status) => saveThen((document) => documentActions.setStatus(document, status)),
+    convertToInvoice: () => saveThen(convertEstimate),
+    duplicateDocument: () => saveThen(documentActions.duplicateDocument),
+    saveSeparately: () => replaceEditor(createSeparateInput(store.getState().input)),
+    deleteDraft,
+    closeEditor: () => {
+      void deleteDraft();
+      allowExit();
+      navigateBack();
+    },
+  };
+}

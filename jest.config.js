@@ -1,4 +1,8 @@
-const ROOT_ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+const MODULE_ALIASES = {
+  '^@/(.*)$': '<rootDir>/$1',
+  // Jest's resolver fails on the wildcard patterns in this package's `exports`.
+  '^chrono-node/en$': require.resolve('chrono-node/en'),
+};
 
 const ESM_ONLY_PACKAGES = ['jose', 'node-pg-migrate'];
 const UNTRANSPILED_PACKAGE_PREFIXES = [
@@ -25,7 +29,7 @@ function createPlatformProject(platform) {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',
       // jest-expo resolves the browser build of axios, whose responses have no data in Node.
       '^axios$': require.resolve('axios'),
-      ...ROOT_ALIAS,
+      ...MODULE_ALIASES,
     },
     transformIgnorePatterns: [
       createTransformIgnorePattern([...ESM_ONLY_PACKAGES, ...UNTRANSPILED_PACKAGE_PREFIXES]),
@@ -41,7 +45,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      moduleNameMapper: ROOT_ALIAS,
+      moduleNameMapper: MODULE_ALIASES,
       transform: {
         '\\.[jt]s$': [
           'babel-jest',

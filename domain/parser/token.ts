@@ -95,6 +95,10 @@ export function isAmount(token: Token | undefined): token is AmountToken {
   return token !== undefined && 'value' in token;
 }
 
+export function canBePrice(token: Token | undefined): token is TokenOf<'number' | 'price'> {
+  return token?.type === 'price' || token?.type === 'number';
+}
+
 /** True at punctuation, at a statement and past either end of the text. */
 export function isBoundary(token: Token | undefined): boolean {
   return token === undefined || token.type === 'break' || token.type === 'statement';

@@ -10,6 +10,7 @@ import {
   SURFACES,
 } from './vocabulary/goods';
 import { FUNCTION_WORDS, INTRODUCTORY_WORDS, LIGHT_WORDS } from './vocabulary/grammar';
+import { TIME_UNITS } from './vocabulary/units';
 import {
   FEE_NOUNS,
   IRREGULAR_PAST_VERBS,
@@ -79,7 +80,7 @@ export function isWorkVerb(key: string): boolean {
   if (PARTICIPLE_ADJECTIVES.has(key) || NOUN_VERBS.has(key) || MATERIAL_VERBS.has(key))
     return false;
   const form = getVerb(key)?.form;
-  return form ? form !== 'gerund' : /..[^e]ed$/.test(key);
+  return form ? form !== 'gerund' : /..[^e]ed$/.test(key) && !INTRODUCTORY_WORDS.has(key);
 }
 
 export function isPlural(key: string): boolean {
@@ -121,4 +122,8 @@ export function getNounPhrase(tokens: Tokens, start: number): Token[] {
   const isPart = (token: Token): boolean =>
     isContent(token) || (token.type === 'quantity' && token.role === 'size');
   return tokens.slice(start, skipWhile(tokens, start, isPart, MAX_NOUN_PHRASE_LENGTH));
+}
+
+export function isDuration(token: Token | undefined): boolean {
+  return token?.type === 'quantity' && TIME_UNITS.has(token.unit) && token.role !== 'size';
 }

@@ -29,26 +29,35 @@ function isHouseNumber(tokens: Tokens, index: number): boolean {
   return isCapitalizedPlace || words.slice(1).some(({ key }) => STREET_SUFFIXES.has(key));
 }
 
-function isModelYear(tokens: Tokens, index: number, value: number): boolean {
+function isModelYear(tokens: Tokens, index: number): boolean {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
-  if (!YEAR.test(String(value)) || !next || !isContent(next)) return false;
-  if (BRANDS.has(next.key) || DETERMINERS.has(previous?.key ?? '')) return true;
-  return !isPlural(next.key) && (!isContent(previous) || /^[A-Z]/.test(next.text));
+  if (!YEAR.test(tokens[index]?.text ?? '') || !next || !isContent(next)) return false;
+  return (
+    BRANDS.has(next.key) ||
+    /^[A-Z]/.test(next.text) ||
+    isBoundary(previous) ||
+    DETERMINERS.has(previous?.key ?? '')
+  );
+}
+
+/** "2 x 4 studs" has a dimension, but "2 x 19" and "2x 20 amp breakers" have a count. */
+function findDimensionEnd(tokens: Tokens, index: number): number | undefined {
+  const end = matchPhrase(DIMENSIONS, tokens, index)?.end;
+  const [sign, second] = [tokens[index + 1], tokens[index + 2]];
+  if (!end || sign?.key !== 'x') return end;
+  const nextKey = getKey(tokens, end);
+  const isCount =
+    sign.hasSpaceBefore !== second?.hasSpaceBefore ||
+    (SIZE_WORDS.has(nextKey) && nextKey !== 'inch');
+  return isContent(tokens[end]) && !isCount ? end : undefined;
 }
 
 /** Returns the end of a size, address or year that starts with the number at `index`. */
 function findNumberFirstEnd(tokens: Tokens, index: number): number | undefined {
-  const token = tokens[index];
-  if (token?.type !== 'number') return undefined;
+  if (tokens[index]?.type !== 'number') return undefined;
   if (SIZE_WORDS.has(getKey(tokens, index + 1))) return index + 2;
-
-  const dimension = matchPhrase(DIMENSIONS, tokens, index);
-  // With nothing after it, "2 x 19" is a count and a rate.
-  const isProduct = getKey(tokens, index + 1) === 'x' && !isContent(tokens[dimension?.end ?? 0]);
-  if (dimension && !isProduct) return dimension.end;
-  return isHouseNumber(tokens, index) || isModelYear(tokens, index, token.value)
-    ? index + 1
-    : undefined;
+  if (isHouseNumber(tokens, index) || isModelYear(tokens, index)) return index + 1;
+  return findDimensionEnd(tokens, index);
 }
 
 /** Returns the end of a label and its number: "Cat 6", "in unit 12". */

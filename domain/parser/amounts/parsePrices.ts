@@ -1,5 +1,6 @@
 import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
 import {
+  canBePrice,
   getKey,
   isAmount,
   isBoundary,
@@ -20,19 +21,22 @@ import {
   RATE_SIGNS,
 } from '@/domain/parser/vocabulary/prices';
 import { BILLING_NOUNS, CONTAINERS, UNITS } from '@/domain/parser/vocabulary/units';
-import { getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
+import { getNounClass, getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
 
 type Suffix = PhraseMatch<PriceTerms>;
 
 /** How far before a price its item can be named. */
 const MAX_ITEM_DISTANCE = 10;
 
-/** True if a price at `priceIndex` can be per `noun`: "4 windows at $20 a window". */
-function isBillingNoun(noun: string, tokens: Tokens, priceIndex: number): boolean {
-  if (CONTAINERS.has(noun) || BILLING_NOUNS.has(noun)) return true;
-  return tokens
-    .slice(Math.max(0, priceIndex - MAX_ITEM_DISTANCE), priceIndex)
-    .some(({ key }) => key !== noun && getSingular(key) === noun);
+/** True if the noun in "$20 a window" is what the price is per, and does not start the next item. */
+function isBillingNoun(tokens: Tokens, priceIndex: number): boolean {
+  const noun = getKey(tokens, priceIndex + 2);
+  const item = tokens.slice(Math.max(0, priceIndex - MAX_ITEM_DISTANCE), priceIndex);
+  if (item.some(({ key }) => key !== noun && getSingular(key) === noun)) return true;
+  const next = tokens[priceIndex + 3];
+  const startsItem = next?.type === 'price' || getNounClass(next?.key ?? '') === 'fee';
+  const isRate = RATE_SIGNS.has(getKey(tokens, priceIndex - 1));
+  return (CONTAINERS.has(noun) || BILLING_NOUNS.has(noun)) && (isRate || !startsItem);
 }
 
 /** Reads "an hour", "/ft" or "per room" after the price at `priceIndex`. */
@@ -51,7 +55,7 @@ function readPerUnit(tokens: Tokens, priceIndex: number): Suffix | undefined {
   const isPerNoun =
     linkKey === 'per' ||
     (linkKey === '/' && !tokens[nounIndex]?.hasSpaceBefore) ||
-    isBillingNoun(getKey(tokens, nounIndex), tokens, priceIndex);
+    isBillingNoun(tokens, priceIndex);
   if (!isPerNoun) return undefined;
   const hasNoun = tokens[nounIndex]?.type === 'word';
   return { value: { basis: 'rate', unit: 'ea' }, end: hasNoun ? end : nounIndex };
@@ -82,7 +86,7 @@ function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
 
 function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
   const token = tokens[index];
-  if (token?.type !== 'price' && token?.type !== 'number') return undefined;
+  if (!canBePrice(token)) return undefined;
   const suffix =
     readBasisWord(tokens, index) ?? readPerUnit(tokens, index) ?? readBareUnit(tokens, index);
   if (!suffix) return undefined;
@@ -90,7 +94,7 @@ function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
   const crew = isTimeRate ? matchPhrase(CREW_BASES, tokens, suffix.end) : undefined;
   return {
     end: crew?.end ?? suffix.end,
-    meaning: { ...token, type: 'price', ...suffix.value, crewBasis: crew?.value },
+    meaning: { ...token, type: 'price', crewBasis: crew?.value, ...suffix.value },
   };
 }
 

@@ -1,5 +1,5 @@
 import { isAmount } from '@/domain/parser/token';
-import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
+import { ADJUSTMENT_WORDS, CONDITION_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import type { ReviewReason } from '@/domain/reviewReason';
 
@@ -21,6 +21,7 @@ function getDescription(clause: Clause, { token, unit }: BilledQuantity): string
 function findOmission({ price, tokens }: Clause, description: string): ReviewReason | undefined {
   if (!price || price.basis === 'pending' || price.basis === 'repeated') return 'missingPrice';
   if (!description) return 'missingDescription';
+  if (tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
   return tokens.some(({ key }) => ADJUSTMENT_WORDS.has(key)) ? 'chargeOrCredit' : undefined;
 }
 

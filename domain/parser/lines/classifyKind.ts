@@ -13,6 +13,7 @@ import {
   getVerb,
   isContent,
   isFiller,
+  isTradeWord,
   isWorkVerb,
   type NounClass,
 } from '@/domain/parser/wordClass';
@@ -35,12 +36,12 @@ const CLASS_BY_NOUN: Record<NounClass, DescriptionClass> = {
 };
 
 function isNamingWord(token: Token): boolean {
-  return token.type === 'word' && isContent(token) && !/\d/.test(token.key);
+  const isVerb = getVerb(token.key)?.form === 'base' && !MATERIAL_VERBS.has(token.key);
+  return token.type === 'word' && (isContent(token) || isVerb) && !/\d/.test(token.key);
 }
 
-/** Returns the keys of the first phrase, which ends with its head: "oil filter" for the truck. */
-function getFirstPhrase(tokens: Tokens): string[] {
-  const start = tokens.findIndex(isNamingWord);
+/** Returns the keys of the phrase at `start`, which ends with its head: "oil filter" for the truck. */
+function getPhrase(tokens: Tokens, start: number): string[] {
   const isPart = (token: Token, index: number): boolean =>
     token.type === 'word'
       ? !isFiller(token) || CONNECTIVES.has(token.key) || tokens[index - 1]?.type === 'quantity'
@@ -62,36 +63,57 @@ function getHeadClass(phrase: string[]): NounClass | undefined {
   return isActivity ? 'service' : undefined;
 }
 
-/** Any word that takes an object is a verb: "drain the spa", "put up shelves". */
-function startsWithVerb(tokens: Tokens): boolean {
-  const wordIndex = tokens.findIndex(isNamingWord);
-  return (
-    OBJECT_STARTS.has(getKey(tokens, wordIndex + 1)) ||
-    tokens.slice(0, wordIndex + 1).some(({ key }) => isWorkVerb(key) || PARTICLES.has(key))
+/** Any word that takes an object is a verb: "bleed the lines", "reweave 6 chairs". */
+function takesObject(tokens: Tokens, index: number): boolean {
+  const [next, object] = [tokens[index + 1], tokens[index + 2]];
+  if (next?.type !== 'quantity' || !object) return OBJECT_STARTS.has(next?.key ?? '');
+  // Goods are counted in containers: "shingles 66 bundles".
+  const isCountedObject =
+    next.unit === 'ea' && isContent(object) && !CONTAINERS.has(getSingular(object.key));
+  return isCountedObject && !next.role && !MODIFIERS.has(getKey(tokens, index));
+}
+
+/** True if a verb opens the description or one of its parts: "kitchen: replace faucet". */
+function hasOpeningVerb(tokens: Tokens, wordIndex: number): boolean {
+  return tokens.some(({ key }, index) =>
+    index <= wordIndex
+      ? isWorkVerb(key) || PARTICLES.has(key)
+      : isWorkVerb(key) && isBoundary(tokens[index - 1]) && isContent(tokens[index]),
   );
 }
 
-/** True if a word before the head acts on it: "paint trim", but not "paint rollers". */
+/** A verb before supplies or a fee describes them: "paint rollers", "cleaning fee". */
+function canBeWorkedOn(nounClass: NounClass | undefined): boolean {
+  return nounClass !== 'supply' && nounClass !== 'bulk' && nounClass !== 'fee';
+}
+
 function hasVerbBeforeHead(phrase: string[], headClass: NounClass | undefined): boolean {
-  const [first = '', ...modifiers] = phrase.slice(0, -1);
-  if (headClass === 'supply' || headClass === 'bulk' || headClass === 'fee') return false;
-  if (MATERIAL_VERBS.has(first) && headClass === 'surface') return true;
-  const isVerb = (key: string): boolean => getVerb(key) !== undefined && !MATERIAL_VERBS.has(key);
-  return isVerb(first) || modifiers.some((key) => isVerb(key) && key !== 'treated');
+  return phrase.slice(0, -1).some((key, index) => {
+    if (MATERIAL_VERBS.has(key)) return index === 0 && headClass === 'surface';
+    return getVerb(key) !== undefined && !PARTICIPLE_ADJECTIVES.has(key);
+  });
 }
 
 export function classifyDescription(tokens: Tokens): DescriptionClass {
-  const phrase = getFirstPhrase(tokens);
+  if (tokens.some(({ type }) => type === 'qualifier')) return 'work';
+  const wordIndex = tokens.findIndex(isNamingWord);
+  if (wordIndex < 0) return 'unlisted';
+
+  const phrase = getPhrase(tokens, wordIndex);
   const headClass = getHeadClass(phrase);
-  if (headClass === 'generic') return 'goods';
-  // "Shut off valve" is goods, but "tear off" and "take down fence" are work.
-  const hasParticle = PARTICLES.has(getKey(tokens, tokens.findIndex(isNamingWord) + 1));
-  const isWork =
-    startsWithVerb(tokens) ||
-    hasVerbBeforeHead(phrase, headClass) ||
-    (hasParticle && headClass !== 'supply' && headClass !== 'bulk') ||
-    tokens.some(({ type }) => type === 'qualifier');
-  if (isWork) return 'work';
+  const isListedTerm = phrase.length === 2 && getNounClass(phrase.join('_')) !== undefined;
+  // "Shut off valve" is goods, but "tear off" and "break up concrete slab" are work.
+  const hasParticle = PARTICLES.has(getKey(tokens, wordIndex + 1));
+  const isVerbPair =
+    CONNECTIVES.has(getKey(tokens, wordIndex + 1)) &&
+    phrase.slice(0, 2).every(getVerb) &&
+    !getNounClass(phrase[0] ?? '');
+  const hasVerb =
+    isVerbPair ||
+    hasOpeningVerb(tokens, wordIndex) ||
+    takesObject(tokens, wordIndex) ||
+    (canBeWorkedOn(headClass) && (hasParticle || hasVerbBeforeHead(phrase, headClass)));
+  if (hasVerb && !isListedTerm && headClass !== 'generic') return 'work';
   return headClass ? CLASS_BY_NOUN[headClass] : 'unlisted';
 }
 

@@ -1,10 +1,10 @@
 import { hasNoteCue } from '@/domain/parser/statements/readNote';
-import type { Token, TokenOf } from '@/domain/parser/token';
+import { isAmount, type Token, type TokenOf } from '@/domain/parser/token';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import { isContent } from '@/domain/parser/wordClass';
 
 /** What precedes a clause, from the tightest binding to the loosest. */
-export const SEPARATORS = ['none', 'connective', 'comma', 'sentence'] as const;
+export const SEPARATORS = ['connective', 'none', 'comma', 'sentence'] as const;
 export type Separator = (typeof SEPARATORS)[number];
 
 export type Quantity = TokenOf<'quantity'>;
@@ -41,12 +41,12 @@ export function appendClause(clause: Clause, next: Clause): void {
   clause.hasNoteCue ||= next.hasNoteCue;
 }
 
-export function isDuration(token: Token | undefined): boolean {
-  return token?.type === 'quantity' && TIME_UNITS.has(token.unit) && token.role !== 'size';
-}
-
 export function isNote(clause: Clause): boolean {
-  return clause.hasNoteCue && !clause.price;
+  return (
+    clause.hasNoteCue &&
+    !clause.price &&
+    (clause.content.length > 0 || clause.tokens.some(isAmount))
+  );
 }
 
 /** True for "my rate is $60 an hour", which prices other clauses and bills nothing itself. */

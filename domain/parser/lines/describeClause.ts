@@ -11,9 +11,9 @@ import {
 import { CONNECTIVES, INTRODUCTORY_WORDS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
 import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
 import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
-import { getSingular, getVerb, isContent, isFiller } from '@/domain/parser/wordClass';
+import { getSingular, getVerb, isContent, isDuration, isFiller } from '@/domain/parser/wordClass';
 
-import { type Clause, isDuration, type Quantity } from './clause';
+import { type Clause, type Quantity } from './clause';
 
 function trimTokens(tokens: Tokens, isTrimmed: (token: Token) => boolean): Token[] {
   // A verb keeps its particle: "took down".

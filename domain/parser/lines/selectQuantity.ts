@@ -1,8 +1,11 @@
 import type { LineUnit } from '@/domain/lineItem';
+import { getKey } from '@/domain/parser/token';
+import { DETERMINERS } from '@/domain/parser/vocabulary/grammar';
 import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
+import { isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import { type Clause, isDuration, type Price, type Quantity } from './clause';
+import { type Clause, type Price, type Quantity } from './clause';
 
 export interface BilledQuantity {
   value: number;
@@ -17,18 +20,29 @@ const MIN_SIZED_ITEM_PRICE = 150;
 /** From this hourly rate up, a crew's rate more likely covers all of its members. */
 const MIN_HOURLY_CREW_RATE = 100;
 
-function findBilledToken({ quantities, price }: Clause): Quantity | undefined {
+function findBilledToken({ tokens, quantities, price }: Clause): Quantity | undefined {
   const candidates = quantities.filter(({ role }) => role !== 'crew');
   const definite = candidates.filter(({ role }) => role !== 'size' && role !== 'possibleSize');
   const hasPriceUnit = ({ unit }: Quantity): boolean =>
     price?.unit !== undefined && (unit === price.unit || SHORT_UNITS[unit] === price.unit);
-  const stated =
+  const evident =
     definite.findLast(hasPriceUnit) ??
     candidates.findLast(hasPriceUnit) ??
-    definite.findLast(isDuration) ??
-    definite.at(-1);
-  if (stated || price?.basis !== 'rate') return stated;
-  return quantities.findLast(({ role }) => role !== 'size');
+    definite.findLast(isDuration);
+  if (evident) return evident;
+  if (price?.basis === 'rate')
+    return definite.at(-1) ?? quantities.findLast(({ role }) => role !== 'size');
+  // One price for a list is for no single count: "2 bedrooms and the hallway $900".
+  const isList = tokens.some(
+    ({ key }, index) => index > 1 && key === 'and' && DETERMINERS.has(getKey(tokens, index + 1)),
+  );
+  return definite.length === 1 && !isList ? definite[0] : undefined;
+}
+
+/** "$85 an hour" and "elbows at $2.40" need a quantity. "$40 a month" is for one month. */
+function needsQuantity({ price, content }: Clause): boolean {
+  if (price?.unit) return price.unit !== 'month' && price.unit !== 'week';
+  return price?.basis === 'rate' && isPlural(content.at(-1)?.key ?? '');
 }
 
 function findDoubt(token: Quantity, { quantities, price }: Clause): ReviewReason | undefined {
@@ -40,12 +54,19 @@ function findDoubt(token: Quantity, { quantities, price }: Clause): ReviewReason
   return token.ambiguity || (hasRival && price?.basis === 'rate') ? 'ambiguousNumber' : undefined;
 }
 
-function multiplyByCrew(time: BilledQuantity, crew: Quantity, price?: Price): BilledQuantity {
+function multiplyByCrew(
+  time: BilledQuantity,
+  crew: Quantity,
+  { price, tokens }: Clause,
+): BilledQuantity {
   const crewTime = { ...time, value: time.value * crew.value };
   if (price?.crewBasis === 'crew' || (price && price.basis !== 'rate')) return time;
-  if (price?.crewBasis === 'person' || price?.unit === 'ea' || time.token?.role === 'perItem') {
-    return crewTime;
-  }
+  const isPerPerson =
+    price?.crewBasis === 'person' ||
+    price?.unit === 'ea' ||
+    time.token?.role === 'perItem' ||
+    getKey(tokens, tokens.indexOf(crew) + 1) === 'x';
+  if (isPerPerson) return crewTime;
   const isCrewRate = time.unit === 'hr' && (price?.value ?? 0) >= MIN_HOURLY_CREW_RATE;
   return { ...(isCrewRate ? time : crewTime), reviewReason: 'crewRate' };
 }
@@ -55,8 +76,7 @@ export function selectQuantity(clause: Clause): BilledQuantity {
   const { quantities, price } = clause;
   const token = findBilledToken(clause);
   if (!token) {
-    const isOnePeriod = price?.unit === 'month' || price?.unit === 'week';
-    const reviewReason = price?.unit && !isOnePeriod ? 'missingQuantity' : undefined;
+    const reviewReason = needsQuantity(clause) ? 'missingQuantity' : undefined;
     return { value: 1, unit: price?.unit ?? 'ea', reviewReason };
   }
   if (
@@ -72,5 +92,5 @@ export function selectQuantity(clause: Clause): BilledQuantity {
   const crew = quantities.find(({ role }) => role === 'crew');
   const repeatCount = token.role === 'perItem' ? quantities.find(({ role }) => !role) : undefined;
   const repeated = { ...billed, value: value * (repeatCount?.value ?? 1) };
-  return crew && isDuration(token) ? multiplyByCrew(repeated, crew, price) : repeated;
+  return crew && isDuration(token) ? multiplyByCrew(repeated, crew, clause) : repeated;
 }

@@ -13,11 +13,12 @@ import {
   getNounClass,
   getVerb,
   isContent,
+  isDuration,
   isEmptyWord,
   isWorkVerb,
 } from '@/domain/parser/wordClass';
 
-import { type Clause, createClause, isDuration, type Separator } from './clause';
+import { type Clause, createClause, type Separator } from './clause';
 
 function isSeparator(token: Token): boolean {
   return isBoundary(token) || CONNECTIVES.has(token.key);

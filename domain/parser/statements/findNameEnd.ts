@@ -15,7 +15,13 @@ import {
 } from '@/domain/parser/vocabulary/clients';
 import { MONTHS, WEEKDAYS } from '@/domain/parser/vocabulary/dates';
 import { SUBJECTS } from '@/domain/parser/vocabulary/grammar';
-import { isContent, isPlural, isTradeWord, isWorkVerb } from '@/domain/parser/wordClass';
+import {
+  isContent,
+  isDuration,
+  isPlural,
+  isTradeWord,
+  isWorkVerb,
+} from '@/domain/parser/wordClass';
 
 import { isSavedClientName } from './savedClients';
 
@@ -73,6 +79,15 @@ function countCapitalizedWords(tokens: Tokens, start: number): number {
   return name.filter(isContent).every(isCommonWord) ? 0 : name.length;
 }
 
+/** True if the amount at `index`, or after a comma there, has no description after it. */
+function needsDescription(tokens: Tokens, index: number): boolean {
+  const amountIndex = getKey(tokens, index) === ',' ? index + 1 : index;
+  const [amount, next] = [tokens[amountIndex], tokens[amountIndex + 1]];
+  if (!isAmount(amount) || isDuration(amount) || next?.key === 'for' || next?.key === 'of')
+    return false;
+  return amount.type === 'price' || !isContent(next);
+}
+
 /** Without capitals, a name is what precedes the first word of the trade. */
 function countUncasedWords(tokens: Tokens, start: number): number {
   const words = takeNameWords(
@@ -85,8 +100,7 @@ function countUncasedWords(tokens: Tokens, start: number): number {
 
   const tradeIndex = words.findIndex(({ key }) => isTradeWord(key));
   const end = start + words.length;
-  const isPriced = tokens[end]?.type === 'price' && getKey(tokens, end + 1) !== 'for';
-  if (tradeIndex < 0 && !isPriced) return words.length;
+  if (tradeIndex < 0 && !needsDescription(tokens, end)) return words.length;
   // A surname can be a word of the trade: "bill dana stone for".
   if (tradeIndex === 1 && words.length === 2 && !isAmount(tokens[end])) return 2;
   const nameLength = words[1]?.key === 'and' ? 2 + PERSONAL_NAME_LENGTH : PERSONAL_NAME_LENGTH;

@@ -66,8 +66,11 @@ function readDatePhrase(
   switch (match.value) {
     case 'today':
       return { value: today, end };
-    case 'period':
-      return { value: addPeriod(phrase, today), end };
+    case 'period': {
+      const hasStart = getKey(tokens, end) === 'from' && tokens[end + 1]?.type === 'word';
+      const start = hasStart ? readDatePhrase(tokens, end + 1, context) : undefined;
+      return { value: addPeriod(phrase, start?.value ?? today), end: start?.end ?? end };
+    }
     case 'weekEnd':
       return { value: parseDateText('Friday', context), end };
     case 'monthEnd':

@@ -1,6 +1,11 @@
-import { matchPhrase } from '@/domain/parser/phrase';
-import { joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
-import { NOTE_CUES, NOTE_PREFIXES, PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
+import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
+import { getKey, joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
+import {
+  NOTE_CUES,
+  NOTE_OPENERS,
+  NOTE_PREFIXES,
+  PAYMENT_TERMS,
+} from '@/domain/parser/vocabulary/statements';
 
 import { createStatementSpan, matchStatement } from './statementSpan';
 
@@ -16,10 +21,11 @@ export function readPaymentTerms(tokens: Tokens, index: number, output: Tokens):
 
 /** Reads "note that" and the rest of its sentence. */
 export function readNote(tokens: Tokens, index: number): Span | undefined {
-  const prefix = matchPhrase(NOTE_PREFIXES, tokens, index);
-  if (!prefix) return undefined;
-  const end = skipWhile(tokens, prefix.end, ({ type, key }) => key !== '.' && type !== 'statement');
-  const note = tokens.slice(prefix.end, end);
+  const start = skipPhrase(NOTE_PREFIXES, tokens, index);
+  const isOpener = getKey(tokens, index - 1) === '.' && matchPhrase(NOTE_OPENERS, tokens, index);
+  if (start === index && !isOpener) return undefined;
+  const end = skipWhile(tokens, start, ({ type, key }) => key !== '.' && type !== 'statement');
+  const note = tokens.slice(start, end);
   // Without punctuation, the note may have run on into an item.
   const hasItem = note.some((token) => token.type === 'price' && token.value > 0);
   const isPunctuated = tokens[end]?.key === '.';

@@ -2,6 +2,7 @@
 import { matchPhrase, type PhraseMatch, type PhraseTable } from '@/domain/parser/phrase';
 import {
   type AmountToken,
+  canBePrice,
   getKey,
   isAmount,
   isBoundary,
@@ -18,10 +19,6 @@ const MAX_REMARK_LENGTH = 12;
 
 export function createStatementSpan(end: number, statement: Statement): Span {
   return { end, meaning: { type: 'statement', ...statement } };
-}
-
-export function canBePrice(token: Token | undefined): boolean {
-  return token?.type === 'price' || token?.type === 'number';
 }
 
 /** True if no description at the end of `output` is waiting for a price. */

@@ -38,7 +38,7 @@ export const DATE_PHRASES = createPhraseTable<
   'today' | 'period' | 'weekEnd' | 'monthEnd' | 'calendar'
 >([
   ['today', 'receipt|now|immediately|today', 'right away|now', 'when received'],
-  ['period', 'next? <quantity>', '<quantity> from now|today', '<quantity> time'],
+  ['period', 'next? <quantity>', '<quantity> time'],
   ['weekEnd', 'end of the|this? week', 'eow'],
   ['monthEnd', 'end of the|this|next? month', `end of ${MONTH}`, 'month end', 'eom'],
   ['calendar', 'tomorrow', `this|next? coming? ${WEEKDAY}`, 'next week|month'],

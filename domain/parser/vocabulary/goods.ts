@@ -9,36 +9,44 @@ export const GENERIC_GOODS = createWordSet(
 
 /** Bought by measure, so "20 ft pipe" is a quantity. */
 export const BULK_GOODS = createWordSet(`
-  acid adhesive antifreeze asphalt cable caulk caulking cement chlorine cleaner coating compost
-  compound concrete conduit coolant copper dirt enamel epoxy fabric fertilizer filler fluid foam
-  freon fuel gas glue gravel grout insulation killer lacquer lumber membrane mix mortar mud mulch oil
-  paint paper pex pipe plaster plastic plywood polyurethane primer putty pvc refrigerant remover
-  rock romex salt sand sealant sealer seed silicone soap sod soil solder solution spackle stain stone
-  tape thinner thinset topsoil underlayment water wax wire wood wrap
-  casing decking drip_edge edging fencing flashing molding moulding netting padding piping sheathing
-  sheeting tubing weatherstripping weather_stripping backing bedding cladding coping ducting lining
-  matting paneling planking shelving skirting wainscoting stone_dust
+  410a acid adhesive antifreeze asphalt backing bedding bleach cable casing cat5 cat6 caulk caulking
+  cement chlorine cladding cleaner coating compost compound concrete conduit coolant coping copper
+  decking degreaser detergent dirt disinfectant drip_edge ducting dye edging enamel epoxy fabric
+  felt fencing fertilizer filler flashing floor_finish fluid foam freon fuel gas glue granite gravel
+  grout hardwood herbicide insulation killer lacquer laminate lime lining loam lubricant lumber
+  marble mastic matting melt membrane mix molding mortar moulding mud mulch netting oil oxide
+  padding paint paneling paper pesticide pex pipe piping planking plaster plastic plywood
+  polyurethane porcelain primer putty pvc quartz r134a r22 r410a rebar refrigerant remover resin
+  rock romex salt sand sealant sealer seed sheathing sheeting sheetrock shelving silicone skirting
+  slurry soap sod soil solder solution spackle spray stabilizer stain stone stone_dust straw tape
+  thinner thinset topsoil tubing turf underlayment varnish vinyl wainscoting water wax
+  weather_stripping weatherstripping wire wood wrap
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
 export const SUPPLIES = createWordSet(`
-  adapter anchor bag bearing blade blanket bolt box bracket brush bushing cap clamp clip cloth
-  connector cord coupling cover disc elbow fastener filter fitting gasket hose kit liner nail nut pad
-  oring plate plug ring roller sandpaper screw shim spacer sponge spring stake strap string tie trap
-  tray valve
+  adapter album anchor bag bait bead bearing blade blanket bolt book boot box bracket brush bushing
+  cabinet_pull cap clamp clip cloth connector cord coupling cover cylinder disc drawer_pull elbow
+  fastener filter fitting flange flapper fob fuse gasket grille hanger hose install_kit joist
+  junction kit latch liner nail nozzle nut oring pad paver picket plate plug print pull_chain rafter
+  rebuild_kit register relay remote repair_kit ring roller sanding_screen sandpaper screw section
+  shim spacer sponge spout sprayer spring stake station stopper strap string textbook tie trap tray
+  valve vent wiper workbook
 `);
 
 /** Bought by the piece, so "50 gal heater" is a size. */
 export const PIECE_GOODS = createWordSet(`
-  ac alternator battery beam belt board boiler breaker bulb camera capacitor cartridge coil
-  compressor condenser conditioner contactor deadbolt detector dimmer dishwasher dryer element
-  equipment extension fan faucet fixture furnace generator handle handler heater hinge housing
-  ignition igniter key knob ladder light lock motor opener outlet panel plant post pump radiator
-  receptacle rod rotor router seal sensor softener starter strip stud switch system tank tarp
-  thermostat tire transmission unit vanity washer
-  garbage_disposal new_disposal edge_trim door_frame door_sweep lock_set wall_mount tv_mount motor_mount engine_mount
-  hub_assembly strut_assembly motor_assembly valve_assembly pump_assembly drain_assembly
-  burner_assembly arm_assembly headlight_assembly line_set
+  ac alternator arm_assembly battery beam belt blower board boiler breaker bulb burner_assembly
+  camera capacitor cartridge charger coil compressor condenser conditioner contactor deadbolt
+  detector dimmer disconnect_box disconnect_switch dishwasher door_frame door_sweep doorbell
+  drain_assembly dryer edge_trim element engine_mount equipment evaporator extension fan faucet
+  fixture furnace garbage_disposal generator handle handler headlight_assembly heater hinge hood
+  housing hub_assembly igniter ignition key knob ladder light line_set lock lock_set meter minisplit
+  module motor motor_assembly motor_mount muffler new_disposal opener outlet panel plant post
+  pressure_tank pump pump_assembly radiator range receptacle rod rotor router run_cap run_capacitor
+  seal sensor showerhead skylight softener spigot starter strip strut strut_assembly stud subpanel
+  switch system tank tarp thermocouple thermostat tire transformer transmission tv tv_mount unit
+  valve_assembly vanity wall_mount washer
 `);
 
 /** Both sold and worked on. */

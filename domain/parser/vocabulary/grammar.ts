@@ -25,10 +25,10 @@ export const PARTICLES = createWordSet('up down out off away');
 
 /** Grammar and conversation that no description starts or ends with. */
 const FILLERS = createWordSet(`
-  is isnt was are arent were where be been being am will would gonna going have has had do did it its that
-  thats there theres here heres which them him me us so okay ok alright yeah yes yep oh just like
-  actually basically anyway now only too again yet still already maybe roughly approximately
-  probably lets sorry oops hey please - ~ = / x " “ ” ' ’
+  " ' - / = actually again already alright am anyway approximately are arent basically be been being
+  did do going gonna had has have here heres hey him is isnt it its just lets like maybe me now oh
+  ok okay only oops please probably roughly so sorry still that thats them there theres today too us
+  was were where which will would x yeah yep yes yesterday yet ~ ’ “ ”
 `);
 
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
@@ -43,10 +43,11 @@ export const INTRODUCTORY_WORDS = createWordSet(`
 
 /** Describe nothing alone, but are kept beside other words: "I charge", but "trip charge". */
 export const LIGHT_WORDS = createWordSet(`
-  charge bill rate price job thing one ones put worked drove ran run runs went out up make makes
-  call give done finished installed delivered extra more each everything grand subtotal altogether
-  together balance amount due owes owe owed should brings well right no wait guess think next last
-  item finally usual normal regular standard
+  agreed altogether amount balance bill brings charge delivered done drove due each everything extra
+  finally finished gave gets give giving grand guess if installed item job last make makes more next
+  no normal offer offered one ones out owe owed owes price promised put ran rate regular right run
+  runs should standard subtotal thing think threw throw together told up usual wait want wants well
+  went worked
 `);
 
 /** Start a remark about the preceding item: "$250 including parts". */
@@ -72,14 +73,14 @@ export const ABBREVIATIONS = createWordSet(`
 
 /** `weak` markers also occur outside corrections: "wait 24 hours", "it actually took longer". */
 export const CORRECTION_MARKERS = createPhraseTable<'weak' | 'strong'>([
-  ['weak', 'no|nope|wait|actually|sorry', 'hold|hang on'],
+  ['weak', 'no|nope|wait|actually|sorry', 'hold|hang on', 'call it|that'],
   [
     'strong',
     'oops|correction',
     'i mean|meant',
     'or rather',
     'my bad|mistake',
-    'lets|better? make|call that|it|those|them',
+    'lets|better? make that|it|those|them',
     'change that|it to',
     'that|it should be|say',
     'scratch|strike that',

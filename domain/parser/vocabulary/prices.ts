@@ -17,13 +17,20 @@ export const PRICE_PREFIXES = createPhraseTable<PriceTerms>([
     'for? a? total of',
     `came|comes|come out? to ${ABOUT}`,
     'totaling|totalling',
+    'call it',
   ],
-  [{}, `is|was|are|were|cost|costs|runs|charged|thats me|us|him|her|them? ${ABOUT}`],
+  [{}, `is|was|are|were|cost|costs|runs|ran|charged|thats me|us|him|her|them? ${ABOUT}`],
 ]);
 
 /** After a number, these make it a price. A unit ("an hour", "/ft") is read from `UNITS`. */
 export const PRICE_SUFFIXES = createPhraseTable<PriceTerms>([
   [{ basis: 'rate', unit: 'ea' }, '/|for? each|ea|apiece', 'for each one'],
+  [
+    { basis: 'rate', unit: 'hr', crewBasis: 'person' },
+    'per|a|/ man|person|mover per|an|/? hour|hr',
+    'per|a|/ manhour',
+    'each per|an hour',
+  ],
   [{ basis: 'rate', unit: 'hr' }, 'hourly|ph', 'p / h', 'and|in hour'],
   [
     { basis: 'total' },

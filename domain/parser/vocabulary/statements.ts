@@ -48,6 +48,8 @@ export const NAMED_REMOVALS = createPhraseSet(
   'scratch|strike|cancel|delete|forget|skip|nevermind about? the',
   'never mind the',
   'leave off|out the',
+  'actually|wait ,? no|remove|drop the?',
+  'actually|wait ,? take off|out the',
 );
 
 /** Between a tax phrase and the lines that it names: "8% tax on the parts only". */
@@ -180,3 +182,11 @@ export const NOTE_CUES = createPhraseSet(
 export const ADJUSTMENT_WORDS = createWordSet(
   '<percent> <terms> deposit paid prepaid discount coupon credit refund rebate returned waive',
 );
+
+/** A priced line with one of these may be about work that is not being billed. */
+export const CONDITION_WORDS = createWordSet(
+  'if unless late recommend recommended suggest optional',
+);
+
+/** Start a sentence that is a note even if it has a price. */
+export const NOTE_OPENERS = createPhraseSet('if', 'i|we|id? recommend|suggest', 'late payments');

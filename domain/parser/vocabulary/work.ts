@@ -3,30 +3,33 @@ import { createWordSet } from '@/domain/parser/phrase';
 
 /** Verbs that mean work wherever they start a description. */
 export const WORK_VERBS = createWordSet(`
-  adjust aerate align apply assemble assess attach bleed build bury calibrate carry change clean
-  clear configure connect consult convert create deliver demo demolish deodorize descale design
-  dethatch develop diagnose dig disassemble disconnect disinfect dismantle dispose edit evacuate
-  excavate extend fabricate fasten fertilize fix hang haul inspect instal install insulate lay locate
-  lubricate migrate move mow organize overseed pave pour powerwash prep prepare pressurewash
-  proofread prune rake reface refresh refurbish reinforce remodel remove renovate repair replace
-  reroute restore resurface revise rotate sanitize scrape scrub secure sharpen shorten shovel
-  straighten swap sweep teach thaw tidy tighten tow trace transcribe translate transplant
-  troubleshoot tutor unblock unclog unjam unlock update upgrade weld winterize wipe write
+  adjust aerate align alter apply assemble assess attach babysit backfill bathe bleed build bury
+  calibrate carry change clean clear configure connect consult convert create declutter degrease
+  deice deliver demo demolish deodorize descale design dethatch develop diagnose dig disassemble
+  disconnect disinfect dismantle dispose dredge edit enclose erect evacuate excavate extend extract
+  fabricate fasten fertilize fix flatten fumigate hang haul hem inspect instal install insulate lay
+  locate lube lubricate migrate move mow organize overseed pave pour powerwash prep prepare
+  pressurewash proofread prune pull rake rebalance recondition redo reface refill refresh refurbish
+  rehab reinforce reinstall relocate remodel remove renovate repair replace replant reroute reset
+  restore resurface revise rewire rotate rototill run sandblast sanitize scarify scrape scrub secure
+  sharpen shave shorten shovel splice spread stabilize straighten swap sweep teach tear thaw tidy
+  tighten tow trace transcribe translate transplant troubleshoot tutor unblock unclog unjam unlock
+  update upgrade upholster weatherize weld widen winterize wipe write
 `);
 
 /** Verbs that can also describe goods: "patch hole" is work, but "patch kit" is not. */
 export const NOUN_VERBS = createWordSet(`
-  balance blow buff caulk coach cut detail drill dust fit frame glaze grade grind groom jet level
-  load mop mount pack paint patch photograph plant plow point polish prime program pull run sand
-  seal service set shampoo shoot sister skim snake spray spread stain stretch test texture touch
-  treat trench tune vacuum walk wash waterproof work
+  backwash balance blow buff caulk coach cut detail drill dust fit float form frame glaze grade
+  grind groom jet level load mop mount pack paint patch photograph plant plow point polish prime
+  program raise sand scan scope seal service set shampoo shoot sister skim snake spray stain stretch
+  stripe test texture till tint touch train treat trench tune vacuum walk wash waterproof work
 `);
 
 /** Goods that are verbs only before a place or a surface: "trim hedges", but "trim plate". */
 export const MATERIAL_VERBS = createWordSet(`
-  anchor cap charge check chip edge fill film finish flash flush glue grease grout hook key line mud
-  mulch pipe plaster roof screen seed shingle sod steam strip tape tarp tile trim wallpaper wax weed
-  wire wrap
+  anchor cap charge check chip drain drywall edge fill film finish flash flush glue grease grout
+  hook key line mud mulch pipe plaster plumb pump roof screen seed sheetrock shingle shock sod
+  solder steam strip stucco tape tarp tile trim vent wallpaper wax weed wire wrap
 `);
 
 export const IRREGULAR_PAST_VERBS = createWordSet(
@@ -37,7 +40,7 @@ export const IRREGULAR_PAST_VERBS = createWordSet(
 export const PARTICIPLE_ADJECTIVES = createWordSet(`
   assorted barbed braided brushed coated colored corrugated crushed distilled dyed engineered
   expanded galvanized heated insulated keyed laminated mixed molded perforated prefinished premixed
-  recessed reclaimed recycled refurbished remanufactured shielded shredded tempered threaded
+  recessed reclaimed recycled refurbished remanufactured shielded shredded tempered threaded treated
   unsanded vented
 `);
 
@@ -57,27 +60,32 @@ export const RENTAL_NOUNS = createWordSet(`
 
 /** Charges beside the work itself. */
 export const FEE_NOUNS = createWordSet(`
-  fee charge surcharge upcharge premium permit delivery freight shipping postage mileage travel trip
-  toll parking disposal dump landfill call callout minimum retainer subscription license tip admin
-  rush
+  admin call callout charge delivery diem dispatch disposal dump fee freight handling insurance
+  landfill license lodging markup mileage minimum overhead parking permit postage premium retainer
+  rush shipping subscription surcharge tip toll travel trip upcharge
 `);
 
 /** Work named by a noun. A two-word term is joined with an underscore. */
 export const SERVICE_NOUNS = createWordSet(`
-  visit emergency diagnostic diag diagnosis removal assembly disassembly reassembly maintenance
-  cleanup cleanout setup tuneup touchup hookup pickup checkup tearoff tearout teardown haulaway
-  lockout roughin startup changeout blowout moveout overhaul turnover job project package search
-  treatment replacement adjustment alignment assessment survey recovery transfer laundry warranty
-  coat sealcoat estimate assistance jump_start lube flush check recharge
+  abatement adjustment alignment assembly assessment assistance blowout brake_job buildout bush_trim
+  callback care carpentry changeout check checkup cleanout cleanup clearance coat control diag
+  diagnosis diagnostic disassembly electrical emergency estimate exam flush followup haircut
+  handyman haulaway hedge_trim hookup housekeeping janitorial job jump_start laundry lockchange
+  lockout lube maintenance makeover manicure masonry massage moveout nail_trim overhaul package
+  pickup plumbing project pumpout reassembly recharge recovery removal replacement roughin sealcoat
+  search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer treatment
+  tree_trim tuneup turnover visit walkthrough warranty washdown weatherization
 `);
 
 /** Work of the professions, where an unlisted noun is more work and not a material. */
 export const PROFESSIONAL_NOUNS = createWordSet(`
-  session lesson class workshop meeting review audit report analysis research strategy support
-  training management development design layout logo branding illustration domain website site
-  homepage page blog_post media_post article copy copywriting newsletter brochure flyer draft mockup
-  concept graphic video photo photography shoot headshot portrait image editing proofreading
-  translation word consulting consultation coaching tutoring bookkeeping payroll tax_return
+  analysis animation article audit banner blog_post bookkeeping branding brochure campaign chapter
+  class coaching concept consultation consulting content copy copywriting design development domain
+  draft editing episode flyer graphic headshot homepage hosting icon illustration image layout
+  lesson logo management manuscript mastering media_post meeting menu mixing mockup newsletter page
+  payroll photo photography podcast portrait poster proofreading recording report research resume
+  retouching review revision seo session shoot site strategy support tax_return training translation
+  tutoring video voiceover website wedding word workshop
 `);
 
 /** Endings of nouns that name an activity: "inspection", "weeding". */

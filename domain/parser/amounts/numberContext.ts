@@ -1,0 +1,81 @@
+import {
+  canBePrice,
+  getKey,
+  isAmount,
+  skipWhile,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
+import { RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
+import {
+  getNounClass,
+  getNounPhrase,
+  getVerb,
+  isContent,
+  isEmptyWord,
+  isFiller,
+  isPlural,
+  isWorkVerb,
+} from '@/domain/parser/wordClass';
+
+/** What surrounds a number that has no unit or currency. */
+export interface NumberContext {
+  /** `uncountedRate` is "$45 each, and there are". `opening` is a break, a price or a filler. */
+  before: 'opening' | 'verb' | 'noun' | 'uncountedRate';
+  /** `link` is "at", "x" or "of". `closing` is anything else that is not a noun. */
+  after: 'closing' | 'link' | 'singular' | 'plural';
+  /** The next amount in the sentence. `number` is another one without a unit or currency. */
+  nextAmount?: 'rate' | 'price' | 'number';
+}
+
+/** How far apart a count and its price can be, in tokens. */
+export const MAX_ITEM_LENGTH = 12;
+
+function followsUncountedRate(recent: Tokens): boolean {
+  const rateIndex = recent.findLastIndex((token) => token.type !== 'break' && !isEmptyWord(token));
+  const rate = recent[rateIndex];
+  if (rate?.type !== 'price' || rate.unit !== 'ea') return false;
+  return recent.slice(0, rateIndex).findLast(isAmount)?.type !== 'quantity';
+}
+
+function describeBefore(output: Tokens): NumberContext['before'] {
+  if (followsUncountedRate(output.slice(-MAX_ITEM_LENGTH))) return 'uncountedRate';
+  const previous = output.at(-1);
+  if (previous?.type === 'quantity' || previous?.type === 'descriptor') return 'noun';
+  if (previous?.type !== 'word' || isFiller(previous)) return 'opening';
+  // A verb after a noun is itself a noun: "dryer repair".
+  const verb = getVerb(previous.key);
+  return verb && (verb.form === 'past' || !isContent(output.at(-2))) ? 'verb' : 'noun';
+}
+
+function isCountable({ type, key, text }: Token): boolean {
+  if (type === 'descriptor') return /by \S+s$/i.test(text);
+  return isPlural(key) && getNounClass(key) !== 'generic';
+}
+
+function describeAfter(tokens: Tokens, start: number): NumberContext['after'] {
+  const key = getKey(tokens, tokens[start]?.text === ')' ? start + 1 : start);
+  if (RATE_SIGNS.has(key) || key === 'of') return 'link';
+  const nouns = getNounPhrase(tokens, start);
+  if (nouns.length === 0 || (getVerb(key)?.form === 'base' && isWorkVerb(key))) return 'closing';
+  return nouns.some(isCountable) ? 'plural' : 'singular';
+}
+
+function describeNextAmount(tokens: Tokens, start: number): NumberContext['nextAmount'] {
+  const isSkipped = (token: Token): boolean =>
+    token.type === 'quantity' ? token.role === 'size' : !isAmount(token) && token.key !== '.';
+  const index = skipWhile(tokens, start, isSkipped, MAX_ITEM_LENGTH);
+  const token = tokens[index];
+  if (!canBePrice(token)) return undefined;
+  const isRate =
+    (token.type === 'price' && token.basis === 'rate') || RATE_SIGNS.has(getKey(tokens, index - 1));
+  return isRate ? 'rate' : token.type;
+}
+
+export function getNumberContext(tokens: Tokens, index: number, output: Tokens): NumberContext {
+  return {
+    before: describeBefore(output),
+    after: describeAfter(tokens, index + 1),
+    nextAmount: describeNextAmount(tokens, index + 1),
+  };
+}

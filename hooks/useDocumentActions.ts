@@ -7,6 +7,7 @@ import { createDuplicateDraft } from '@/db/documents/duplicateDraft';
 import type { Document } from '@/domain/document';
 import { type DocumentStatus, STATUS_LABELS } from '@/domain/documentStatus';
 
+import { checkFulfilled } from './checkFulfilled';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
 export type DocumentReference = Pick<Document, 'id' | 'type' | 'number' | 'status'>;
@@ -18,13 +19,6 @@ interface DocumentActions {
   duplicateDocument: (document: DocumentReference) => Promise<boolean>;
   deleteDocument: (document: DocumentReference) => Promise<boolean>;
   isPending: boolean;
-}
-
-function checkFulfilled(promise: Promise<unknown>): Promise<boolean> {
-  return promise.then(
-    () => true,
-    () => false,
-  );
 }
 
 export function useDocumentActions(): DocumentActions {

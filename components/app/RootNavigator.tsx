@@ -2,6 +2,7 @@ import { Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DeletionConfirmation } from '@/components/privacy/DeletionConfirmation';
 import { UncaughtErrorReporter } from '@/components/privacy/UncaughtErrorReporter';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement {
           animationDuration: 300,
         })}
       />
+      <DeletionConfirmation />
     </ThemeProvider>
   );
 }

@@ -10,9 +10,15 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoCapitalize?: 'none' | 'words';
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  autoCapitalize = 'none',
+}: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -28,7 +34,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        autoCapitalize="none"
+        autoCapitalize={autoCapitalize}
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { LIST_PAGE_SIZE } from '@/domain/limits';
 import { buildDocument } from '@/test/support/builders';
+import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp, setAppState } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/testDatabase';
 
@@ -13,14 +14,11 @@ import {
   mockClockAndRouter,
   OVERDUE,
   PAID,
-  pressButton,
   renderHome,
   SENT,
 } from './homeFixtures';
 
-async function searchFor(query: string) {
-  fireEvent.changeText(await screen.findByLabelText('Search by client or number'), query);
-}
+const SEARCH_LABEL = 'Search by client or number';
 
 mockClockAndRouter();
 
@@ -80,14 +78,14 @@ describe('list', () => {
   test('search ignores case and accents', async () => {
     await renderHome();
 
-    await searchFor('CAFE zoe');
+    await fillField(SEARCH_LABEL, 'CAFE zoe');
 
     await waitFor(() => expect(getListedNumbers()).toEqual(['INV-0003']));
   });
 
   test('a search with no match can continue in the other segment', async () => {
     await renderHome();
-    await searchFor('gym');
+    await fillField(SEARCH_LABEL, 'gym');
 
     await pressButton('Search estimates instead');
 
@@ -99,7 +97,7 @@ describe('list', () => {
       buildDocument({ number: `INV-1${index}` }),
     );
     await renderHome([...firstPage, PAID]);
-    const searchField = await screen.findByLabelText('Search by client or number');
+    const searchField = await screen.findByLabelText(SEARCH_LABEL);
     await screen.findByRole('heading', { name: 'March 2027' });
 
     fireEvent.scroll(searchField, {

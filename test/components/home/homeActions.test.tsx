@@ -7,16 +7,11 @@ import { listUnsavedDrafts, putUnsavedDraft } from '@/db/unsavedDrafts';
 import { createRecordId } from '@/domain/record';
 import type { DraftContent } from '@/domain/unsavedDraft';
 import { buildDocumentInput, NOW } from '@/test/support/builders';
+import { pressButton } from '@/test/support/interactions';
 import { relaunchApp, renderApp } from '@/test/support/renderApp';
 import { readDocument } from '@/test/support/testDatabase';
 
-import {
-  getListedNumbers,
-  mockClockAndRouter,
-  OVERDUE,
-  pressButton,
-  renderHome,
-} from './homeFixtures';
+import { getListedNumbers, mockClockAndRouter, OVERDUE, renderHome } from './homeFixtures';
 
 function seedDraft(database: Database, content: DraftContent, documentId = createRecordId()) {
   return database.write((session) => putUnsavedDraft(session, { documentId, content }, NOW));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { putDocuments } from '@/db/documents/documentRows';
@@ -41,10 +41,6 @@ export function renderHome(documents: Document[] = DOCUMENTS, isPro = false) {
     isPro,
     seed: (database) => database.write((session) => putDocuments(session, documents)),
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function getListedNumbers() {

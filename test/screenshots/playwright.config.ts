@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import journeyConfig from '@/playwright.config';
+
+export default defineConfig({
+  ...journeyConfig,
+  testDir: '.',
+  use: { ...journeyConfig.use, deviceScaleFactor: 2 },
+});

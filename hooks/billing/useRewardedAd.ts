@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+
+import { useToast } from '@/components/ui/useToast';
+import { useRuntime } from '@/context/RuntimeContext';
+import { addBonusRun } from '@/db/quota';
+import { useRecordChannelUse } from '@/hooks/useRecordChannelUse';
+
+interface RewardedAd {
+  isLoaded: boolean;
+  isShowing: boolean;
+  showAd: () => void;
+}
+
+/**
+ * Requests an ad on mount and after each one is shown, so mount it only for a free user. The bonus
+ * run is saved even if the caller has unmounted; `onReward` is called only if it has not.
+ */
+export function useRewardedAd(onReward?: () => void): RewardedAd {
+  const { database, services } = useRuntime();
+  const { ads } = services;
+  const { showToast } = useToast();
+  const recordChannelUse = useRecordChannelUse();
+  const subscribe = useCallback((listener: () => void) => ads.onLoaded(listener), [ads]);
+  const isLoaded = useSyncExternalStore(subscribe, () => ads.isLoaded());
+
+  const { mutate: collectReward, isPending: isShowing } = useMutation({
+    mutationFn: async (playback: Promise<{ completed: boolean }>) => {
+      const { completed } = await playback;
+      if (completed) await database.write((session) => addBonusRun(session, new Date()));
+      return completed;
+    },
+    onSuccess: (isRewarded) => {
+      if (isRewarded) showToast('1 bonus invoice added for this month');
+      else showToast('Watch the whole ad to get the bonus invoice', { tone: 'info' });
+    },
+    onError: () => showToast('Could not add the bonus invoice, try again', { tone: 'error' }),
+  });
+
+  const loadAd = useEffectEvent(() => {
+    if (!ads.isLoaded() && ads.load()) recordChannelUse('ads');
+  });
+  useEffect(() => {
+    if (!isShowing) loadAd();
+  }, [isShowing]);
+
+  function showAd(): void {
+    // `show` consumes the ad synchronously, so the second press of a double tap stops here.
+    if (!ads.isLoaded()) return;
+    collectReward(ads.show(), {
+      onSuccess: (isRewarded) => {
+        if (isRewarded) onReward?.();
+      },
+    });
+  }
+
+  return { isLoaded, isShowing, showAd };
+}

@@ -42,6 +42,8 @@ function createSession(connection: SqliteConnection): Session {
       // For `get`, Drizzle expects the first row itself, or undefined.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // Drizzle reads `casing` only from the third argument; the second is the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 }

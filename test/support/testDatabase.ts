@@ -4,7 +4,7 @@ import { saveClient } from '@/db/clients';
 import { type Database, openDatabase } from '@/db/database';
 import { setDocumentStatus } from '@/db/documents/documentLifecycle';
 import { getDocument } from '@/db/documents/documentRows';
-import { saveDocument } from '@/db/documents/saveDocument';
+import { saveDocument, type SaveResult } from '@/db/documents/saveDocument';
 import { initializeInstallation } from '@/db/installation';
 import type { Client } from '@/domain/client';
 import type { Document, DocumentInput } from '@/domain/document';
@@ -30,6 +30,14 @@ export async function readDocument(database: Database, id: string): Promise<Docu
   const document = await database.read((session) => getDocument(session, id));
   if (!document) throw new Error(`id must identify a saved document, received "${id}"`);
   return document;
+}
+
+export function saveInput(
+  database: Database,
+  input: DocumentInput,
+  now = NOW,
+): Promise<SaveResult> {
+  return database.write((session) => saveDocument(session, input, now));
 }
 
 /** Saves a document through the repository, so an invoice uses the quota of the month of `now`. */

@@ -1,10 +1,12 @@
 import type { LineKind } from '@/domain/lineItem';
-import { getKey, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
+import { getKey, isBoundary, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
+import { MODIFIERS } from '@/domain/parser/vocabulary/goods';
 import { CONNECTIVES, OBJECT_STARTS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
 import { CONTAINERS, DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import {
   ACTIVITY_SUFFIXES,
   MATERIAL_VERBS,
+  PARTICIPLE_ADJECTIVES,
   TREATMENT_VERBS,
 } from '@/domain/parser/vocabulary/work';
 import {
@@ -13,7 +15,6 @@ import {
   getVerb,
   isContent,
   isFiller,
-  isTradeWord,
   isWorkVerb,
   type NounClass,
 } from '@/domain/parser/wordClass';

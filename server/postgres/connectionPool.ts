@@ -13,8 +13,8 @@ import { ApiError } from '../ApiError';
 const CONNECTION_TIMEOUT_MS = 5_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const TRANSIENT_ERROR_PATTERN = /^(08|53|57)/;
+/** SQLSTATE classes: connection, resources, object state, operator intervention. */
+const TRANSIENT_ERROR_PATTERN = /^(08|53|55|57)/;
 
 export type RunQuery = <Row extends QueryResultRow>(
   sql: string,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import { createElement } from 'react';
@@ -8,12 +7,13 @@ import { FakeBilling } from '@/dev/FakeBilling';
 import { FakeCrashReporter } from '@/dev/FakeCrashReporter';
 import { FakeSpeech } from '@/dev/FakeSpeech';
 import type { DocumentType } from '@/domain/documentStatus';
-import type { CredentialService } from '@/services/credentials/CredentialService';
 import type { PrintJob } from '@/services/pdf/PdfService';
 import type { PreferenceStore } from '@/services/preferences/PreferenceStore';
 import type { Services } from '@/services/Services';
 import type { SharedFile } from '@/services/sharing/SharingService';
 
+import { createEventSource } from './eventSource';
+import { createMemoryCredentials } from './memoryCredentials';
 import { createNodeFileService } from './nodeFiles';
 import { createNodeSqliteService } from './nodeSqlite';
 import { createTemporaryDirectory } from './temporaryDirectory';
@@ -25,31 +25,6 @@ function createMemoryPreferences(): PreferenceStore {
     setItem: async (key, value) => void values.set(key, value),
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
-  };
-}
-
-function createMemoryCredentials(): CredentialService {
-  let sessionToken: string | null = null;
-  return {
-    createInstallId: () => randomUUID(),
-    getSessionToken: async () => sessionToken,
-    async setSessionToken(token) {
-      sessionToken = token;
-    },
-    async deleteSessionToken() {
-      sessionToken = null;
-    },
-  };
-}
-
-function createEventSource<Event = void>() {
-  const listeners = new Set<(event: Event) => void>();
-  return {
-    subscribe(listener: (event: Event) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    emit: (event: Event) => listeners.forEach((listener) => listener(event)),
   };
 }
 

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button, type ButtonAction } from '@/components/ui/Button';
+import type { SyncStatus } from '@/domain/sync/syncStatus';
+import { useSyncActions } from '@/hooks/sync/useSyncActions';
+import { useIsPro } from '@/hooks/useEntitlement';
+
+export function SyncActionBar({ status }: { status: SyncStatus }): ReactElement {
+  const isPro = useIsPro();
+  const { syncNow, enableSync } = useSyncActions();
+
+  function getAction(): ButtonAction {
+    if (!isPro) {
+      const label = status === 'locked' ? 'Get Pro' : 'Renew Pro';
+      return { label, onPress: () => router.navigate('/upgrade?reason=sync') };
+    }
+    if (status === 'off')
+      return { label: 'Turn on sync', icon: 'cloud-upload-outline', onPress: enableSync };
+    const label = status === 'lapsed' ? 'Check my plan again' : 'Sync now';
+    return { label, icon: 'sync', onPress: syncNow };
+  }
+
+  return (
+    <BottomBar>
+      <Button {...getAction()} loading={status === 'syncing'} />
+    </BottomBar>
+  );
+}

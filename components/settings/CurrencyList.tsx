@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { SearchField } from '@/components/ui/SearchField';
+import { useRegion } from '@/context/RuntimeContext';
+import type { Currency } from '@/domain/currency';
+import { searchCurrencies } from '@/domain/currencySearch';
+import { scaleToInteger } from '@/domain/decimal';
+import { formatMoney } from '@/domain/money';
+
+const EXAMPLE_AMOUNT = 1_250;
+
+function formatExample({ code, decimals }: Currency, locale: string): string {
+  return `${code} · ${formatMoney(scaleToInteger(EXAMPLE_AMOUNT, decimals), code, locale)}`;
+}
+
+interface CurrencyListProps {
+  selectedCode: string;
+  onSelect: (code: string) => void;
+}
+
+export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): ReactElement {
+  const { locale } = useRegion();
+  const [query, setQuery] = useState('');
+  const currencies = searchCurrencies(query, selectedCode);
+
+  return (
+    <>
+      <SearchField label="Search by name or code" value={query} onChangeText={setQuery} />
+      <FlashList
+        data={currencies}
+        keyExtractor={({ code }) => code}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="No currency found"
+            message="Try its name or its three-letter code, like Euro or EUR."
+          />
+        }
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === currencies.length - 1}>
+            <ListRow
+              title={item.name}
+              subtitle={formatExample(item, locale)}
+              selected={item.code === selectedCode}
+              onPress={() => onSelect(item.code)}
+            />
+          </RowGroupItem>
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { FormTextField } from '@/components/ui/FormTextField';
+
+import { CurrencyField } from './CurrencyField';
+import { FormSection } from './FormSection';
+import { NumberingSection } from './NumberingSection';
+import { PaymentTermsSection } from './PaymentTermsSection';
+import { SettingsForm } from './SettingsForm';
+import { useDefaultsForm } from './useDefaultsForm';
+
+export function DefaultsScreen(): ReactElement {
+  const form = useDefaultsForm();
+
+  return (
+    <SettingsForm title="Defaults and numbering" successMessage="Defaults saved" form={form}>
+      <FormSection
+        icon="cash-outline"
+        title="Currency and tax"
+        subtitle="For new documents only. Saved ones keep their own."
+      >
+        <Controller
+          control={form.control}
+          name="currency"
+          render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
+        />
+        <FormTextField
+          control={form.control}
+          name="defaultTaxRate"
+          label="Tax rate"
+          placeholder="0"
+          suffix="%"
+          inputMode="decimal"
+          selectTextOnFocus
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('defaultDueDays')}
+        />
+      </FormSection>
+      <PaymentTermsSection form={form} />
+      <NumberingSection form={form} type="invoice" />
+      <NumberingSection form={form} type="estimate" />
+    </SettingsForm>
+  );
+}

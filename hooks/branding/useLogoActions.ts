@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+
+import { useToast } from '@/components/ui/useToast';
+import { useRuntime } from '@/context/RuntimeContext';
+import { setProfileLogo } from '@/db/profileLogo';
+import { createLogoFileName } from '@/domain/logo';
+
+interface LogoActions {
+  chooseLogo: () => void;
+  removeLogo: () => void;
+  isChoosing: boolean;
+}
+
+/** A file is written before the profile refers to it, and deleted only after the profile stops. */
+export function useLogoActions(): LogoActions {
+  const { database, services } = useRuntime();
+  const { files, logoPicker, haptics } = services;
+  const { showToast } = useToast();
+
+  /** A file left behind is never read again, so a failure here does not change the outcome. */
+  async function deleteUnusedFile(fileName: string | null): Promise<void> {
+    if (fileName) await files.deleteLogo(fileName).catch(noop);
+  }
+
+  async function commitLogo(fileName: string | null): Promise<void> {
+    const previousFileName = await database.write((session) =>
+      setProfileLogo(session, fileName, new Date()),
+    );
+    await deleteUnusedFile(previousFileName);
+  }
+
+  async function saveLogo(logoBase64: string): Promise<void> {
+    const fileName = createLogoFileName();
+    try {
+      await files.writeLogo(fileName, logoBase64);
+      await commitLogo(fileName);
+    } catch (error) {
+      await deleteUnusedFile(fileName);
+      throw error;
+    }
+  }
+
+  const { mutate: chooseLogo, isPending: isChoosing } = useMutation({
+    mutationFn: async () => {
+      const logoBase64 = await logoPicker.pickLogo();
+      if (logoBase64 === null) return;
+      await saveLogo(logoBase64);
+      haptics.playFeedback('saved');
+      showToast('Logo saved');
+    },
+    onError: () => showToast('Could not use that image, try another', { tone: 'error' }),
+  });
+
+  const { mutate: removeLogo } = useMutation({
+    mutationFn: () => commitLogo(null),
+    onSuccess: () => {
+      haptics.playFeedback('deleted');
+      showToast('Logo removed');
+    },
+    onError: () => showToast('Could not remove the logo, try again', { tone: 'error' }),
+  });
+
+  return { chooseLogo, removeLogo, isChoosing };
+}

@@ -3,7 +3,9 @@ import { formatCount } from './formatCount';
 const NET_TERMS_PATTERN = /\bnet[ -]?(\d+)(?: days)?\b|^due (?:up)?on receipt\b/im;
 /** A period that follows a payment word, as in "Payment is due within 30 days". */
 const PAYMENT_PERIOD_PATTERN =
-  /\b(due|pay|payable|payment) (?:(?:with)?in (\w+) (day|week|month)s?|(?:up)?on receipt)\b/i;
+  /\b(due|pay|paid|payable|payment) (?:(?:with)?in (\w+) (?:business |working )?(day|week|month)s?|(?:up)?on (?:receipt|completion))\b/i;
+/** A period with no payment word, as in "14 days" or "Terms: 14 days from the invoice date". */
+const BARE_PERIOD_PATTERN = /(^|terms:? )(\d+) days?(?=\.?$| (?:from|after) (?:the )?invoice)/im;
 
 const DAYS_PER_UNIT: Record<string, number> = { day: 1, week: 7, month: 30 };
 
@@ -18,13 +20,17 @@ export function alignTermsWithDueDays(terms: string, dueDays: number): string {
   const period = dueDays > 0 ? `within ${formatCount(dueDays, 'day')}` : 'on receipt';
   return terms
     .replace(NET_TERMS_PATTERN, formatNetTerms(dueDays))
-    .replace(PAYMENT_PERIOD_PATTERN, `$1 ${period}`);
+    .replace(PAYMENT_PERIOD_PATTERN, `$1 ${period}`)
+    .replace(BARE_PERIOD_PATTERN, (_match, prefix: string) => prefix + formatCount(dueDays, 'day'));
 }
 
 /** Returns the days to pay that `terms` states, or null if it states none. */
 export function parseTermsDueDays(terms: string): number | null {
   const netMatch = NET_TERMS_PATTERN.exec(terms);
   if (netMatch) return Number(netMatch[1] ?? 0);
+
+  const bareMatch = BARE_PERIOD_PATTERN.exec(terms);
+  if (bareMatch) return Number(bareMatch[2]);
 
   const periodMatch = PAYMENT_PERIOD_PATTERN.exec(terms.toLowerCase());
   if (!periodMatch) return null;
@@ -38,4 +44,9 @@ export function setTermsDueDays(terms: string, dueDays: number): string {
   const alignedTerms = alignTermsWithDueDays(terms, dueDays);
   if (parseTermsDueDays(alignedTerms) !== null) return alignedTerms;
   return `${formatNetTerms(dueDays)}\n${terms}`.trim();
+}
+
+/** Whether `terms` is an output of `formatNetTerms`, with no other wording. */
+export function isNetTermsOnly(terms: string): boolean {
+  return terms === formatNetTerms(parseTermsDueDays(terms) ?? 0);
 }

@@ -1,14 +1,18 @@
 import '@expo/metro-runtime';
 import '@/global.css';
+import './browser/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/createDeviceServices';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { DevPanel } from './browser/DevPanel';
 import { DevApp } from './DevApp';
 import { DevEnvironment } from './DevEnvironment';
 import { createDevMenu } from './devMenu';
+import { registerPhoneMenu } from './registerPhoneMenu';
 
 declare global {
   /** Lets the debugger console and the Playwright tests control the fakes. */
@@ -18,8 +22,11 @@ declare global {
 }
 
 const isBrowser = Platform.OS === 'web';
-const environment = new DevEnvironment(createBrowserServices());
+const environment = new DevEnvironment(
+  isBrowser ? createBrowserServices() : createDeviceServices(),
+);
 const menuSections = createDevMenu(environment);
+if (!isBrowser) void registerPhoneMenu(menuSections);
 
 globalThis.devEnvironment = environment;
 if (!globalThis.isAppStartDeferred) environment.startApp();

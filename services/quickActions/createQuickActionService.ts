@@ -5,10 +5,20 @@ import { DOCUMENT_TYPES } from '@/domain/documentStatus';
 
 import type { QuickActionService } from './QuickActionService';
 
+const ANDROID_APP_ICON = 'ic_launcher';
+
 /** Each `id` is a `DocumentType`. */
 const ACTIONS: QuickActions.Action[] = [
-  { id: 'invoice', title: 'New invoice', icon: Platform.select({ ios: 'symbol:doc.text' }) },
-  { id: 'estimate', title: 'New estimate', icon: Platform.select({ ios: 'compose' }) },
+  {
+    id: 'invoice',
+    title: 'New invoice',
+    icon: Platform.select({ ios: 'symbol:doc.text', android: ANDROID_APP_ICON }),
+  },
+  {
+    id: 'estimate',
+    title: 'New estimate',
+    icon: Platform.select({ ios: 'compose', android: ANDROID_APP_ICON }),
+  },
 ];
 
 export function createQuickActionService(): QuickActionService {

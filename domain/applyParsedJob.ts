@@ -1,9 +1,8 @@
-import { countDaysBetween } from './calendarDate';
 import type { DocumentInput } from './document';
+import { changeDueDate } from './documentEdits';
 import { MAX_JOB_TEXT_LENGTH } from './limits';
 import { createLineInput } from './lineItem';
 import type { ParsedJob } from './parser/types';
-import { alignTermsWithDueDays } from './paymentTerms';
 
 function appendParagraph(text: string, paragraph = ''): string {
   return paragraph === '' ? text : `${text.trimEnd()}\n${paragraph}`.trim();
@@ -12,12 +11,6 @@ function appendParagraph(text: string, paragraph = ''): string {
 function getClientChanges({ clientId, clientName }: ParsedJob): Partial<DocumentInput> {
   if (clientId) return { clientId, newClientName: null };
   return clientName ? { clientId: null, newClientName: clientName } : {};
-}
-
-function getDueDateChanges(input: DocumentInput, { dueDate }: ParsedJob): Partial<DocumentInput> {
-  if (!dueDate) return {};
-  const dueDays = countDaysBetween(input.issueDate, dueDate);
-  return { dueDate, terms: alignTermsWithDueDays(input.terms, dueDays) };
 }
 
 /**
@@ -31,16 +24,15 @@ export function applyParsedJob(
 ): DocumentInput {
   const sourceText = appendParagraph(input.sourceText ?? '', jobText);
   return {
-    ...input,
+    ...(job.dueDate ? changeDueDate(input, job.dueDate) : input),
     ...getClientChanges(job),
-    ...getDueDateChanges(input, job),
     lines: [...input.lines, ...job.lines.map((line) => createLineInput(line))],
     notes: appendParagraph(input.notes, job.notes),
     discountType: job.discount?.type ?? input.discountType,
     discountValue: job.discount?.value ?? input.discountValue,
     taxRate: job.taxRate ?? input.taxRate,
     amountPaidMinor: job.amountPaidMinor ?? input.amountPaidMinor,
-    // The user cannot shorten the stored transcript, so its oldest part gives way at the limit.
+    // The user cannot shorten the stored transcript, so its oldest part is dropped at the limit.
     sourceText: sourceText.slice(-MAX_JOB_TEXT_LENGTH) || null,
   };
 }

@@ -2,7 +2,6 @@ import { applyParsedJob } from './applyParsedJob';
 import type { DocumentInput } from './document';
 import { formatCount } from './formatCount';
 import {
-  MAX_DESCRIPTION_LENGTH,
   MAX_JOB_TEXT_LENGTH,
   MAX_LINE_COUNT,
   MAX_LONG_TEXT_LENGTH,
@@ -20,13 +19,17 @@ export interface JobDraft {
   limitMessage: string | null;
 }
 
+export interface JobTarget {
+  baseInput: DocumentInput;
+  /** Whether a type that the text names replaces that of `baseInput`. Never for a saved document. */
+  canChangeType: boolean;
+}
+
 function findLimitMessage(job: ParsedJob, input: DocumentInput): string | null {
-  const excessLineCount = input.lines.length - MAX_LINE_COUNT;
-  if (excessLineCount > 0) {
-    return `An ${input.type} holds up to ${MAX_LINE_COUNT} lines. Remove ${formatCount(excessLineCount, 'line')}`;
-  }
-  if (job.lines.some(({ description }) => description.length > MAX_DESCRIPTION_LENGTH)) {
-    return `A line holds up to ${formatCount(MAX_DESCRIPTION_LENGTH, 'character')}. Shorten the longest one`;
+  // The parser merges the lines past the limit into its last line.
+  const hasMergedLines = job.lines[MAX_LINE_COUNT - 1]?.reviewReason === 'overLimit';
+  if (hasMergedLines || input.lines.length > MAX_LINE_COUNT) {
+    return `An ${input.type} holds up to ${MAX_LINE_COUNT} lines. Move some to a second one`;
   }
   if (job.notes && input.notes.length > MAX_LONG_TEXT_LENGTH) {
     return `Notes hold up to ${formatCount(MAX_LONG_TEXT_LENGTH, 'character')}. Shorten the note`;
@@ -39,7 +42,7 @@ function findLimitMessage(job: ParsedJob, input: DocumentInput): string | null {
 
 export function createJobDraft(
   text: string,
-  baseInput: DocumentInput,
+  { baseInput, canChangeType }: JobTarget,
   context: ParserContext,
 ): JobDraft {
   const jobText = text.trim();
@@ -50,6 +53,7 @@ export function createJobDraft(
   }
 
   const job = parseJobText(jobText, context);
-  const input = applyParsedJob(baseInput, job, jobText);
+  const type = canChangeType && job.type ? job.type : baseInput.type;
+  const input = applyParsedJob({ ...baseInput, type }, job, jobText);
   return { job, input, limitMessage: findLimitMessage(job, input) };
 }

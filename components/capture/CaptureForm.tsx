@@ -41,7 +41,8 @@ export function CaptureForm({
   const navigation = useNavigation();
   const guardRef = useRef<UnsavedChangesGuardHandle>(null);
   const capture = useCapture(documentId, initialDraft);
-  const { dictation, hasText, previewDraft, type } = capture;
+  const { dictation, hasText, previewDraft } = capture;
+  const { type, currency } = previewDraft.input;
   const { setText, startListening, stopListening } = dictation.getState();
   const isListening = useStore(dictation, (state) => state.listeningMode !== null);
   const isBlank = !hasText && !isListening;
@@ -78,17 +79,9 @@ export function CaptureForm({
         {type === 'invoice' && <QuotaNotice />}
         <DictationNotice dictation={dictation} />
         <JobTextBox dictation={dictation} error={previewDraft.limitMessage} />
-        <DraftPreview
-          title="Draft so far"
-          draft={previewDraft}
-          type={type}
-          isListening={isListening}
-        />
+        <DraftPreview title="Draft so far" draft={previewDraft} isListening={isListening} />
         {!hasText && (
-          <JobExamples
-            currency={previewDraft.input.currency}
-            onSelect={isListening ? undefined : setText}
-          />
+          <JobExamples currency={currency} onSelect={isListening ? undefined : setText} />
         )}
       </ScrollBody>
       <BottomBar variant="plain">

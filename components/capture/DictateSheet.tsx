@@ -34,7 +34,8 @@ export function DictateSheet({
   const text = useStore(dictation, (state) => state.text);
   const isListening = useStore(dictation, (state) => state.listeningMode !== null);
   const hasText = text.trim() !== '';
-  const { previewDraft, createFinalDraft } = useJobDraft(text, input, visible);
+  const target = { baseInput: input, canChangeType: false };
+  const { previewDraft, createFinalDraft } = useJobDraft(text, target, visible);
 
   useEffect(() => {
     if (!visible) return undefined;
@@ -72,12 +73,7 @@ export function DictateSheet({
       >
         <DictationNotice dictation={dictation} />
         <JobTextBox dictation={dictation} error={previewDraft.limitMessage} />
-        <DraftPreview
-          title="New total"
-          draft={previewDraft}
-          type={input.type}
-          isListening={isListening}
-        />
+        <DraftPreview title="New total" draft={previewDraft} isListening={isListening} />
       </FormSheet>
       <OnlineSpeechSheet dictation={dictation} />
     </>

@@ -5,19 +5,13 @@ import { Chip } from '@/components/ui/Chip';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatShortDate } from '@/domain/calendarDate';
 import { formatDecimal } from '@/domain/decimal';
-import type { DocumentType } from '@/domain/documentStatus';
 import type { JobDraft } from '@/domain/jobDraft';
 import { formatMoney } from '@/domain/money';
 import { useClient } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 
-interface DraftChipsProps {
-  draft: JobDraft;
-  type: DocumentType;
-}
-
 /** The client, the fields that the text states, and the default tax that the total includes. */
-export function DraftChips({ draft: { job, input }, type }: DraftChipsProps): ReactElement | null {
+export function DraftChips({ draft: { job, input } }: { draft: JobDraft }): ReactElement | null {
   const { locale } = useRegion();
   const today = useToday();
   const client = useClient(input.clientId).data;
@@ -32,7 +26,7 @@ export function DraftChips({ draft: { job, input }, type }: DraftChipsProps): Re
     chips.push({ icon: 'person-add-outline', label: `${input.newClientName} · New`, tone: 'info' });
   }
   if (job.dueDate) {
-    const prefix = type === 'invoice' ? 'Due' : 'Valid until';
+    const prefix = input.type === 'invoice' ? 'Due' : 'Valid until';
     const label = `${prefix} ${formatShortDate(job.dueDate, locale, today)}`;
     chips.push({ icon: 'calendar-outline', label });
   }

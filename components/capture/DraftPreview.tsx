@@ -7,7 +7,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
-import type { DocumentType } from '@/domain/documentStatus';
 import { formatCount } from '@/domain/formatCount';
 import type { JobDraft } from '@/domain/jobDraft';
 import { formatMoney } from '@/domain/money';
@@ -24,14 +23,12 @@ interface DraftPreviewProps {
   /** Precedes the total of the whole document. */
   title: string;
   draft: JobDraft;
-  type: DocumentType;
   isListening: boolean;
 }
 
 export const DraftPreview = memo(function DraftPreview({
   title,
   draft,
-  type,
   isListening,
 }: DraftPreviewProps): ReactElement {
   const { locale } = useRegion();
@@ -44,7 +41,7 @@ export const DraftPreview = memo(function DraftPreview({
   return (
     <>
       {lines.length > 0 && <SectionHeader title={title} value={total} />}
-      <DraftChips draft={draft} type={type} />
+      <DraftChips draft={draft} />
       {lines.length > 0 && (
         <RowGroup>
           {hiddenLineCount > 0 && (

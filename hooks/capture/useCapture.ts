@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createBlankInput } from '@/domain/documentInput';
@@ -17,7 +17,6 @@ interface Capture {
   dictation: DictationStore;
   hasText: boolean;
   previewDraft: JobDraft;
-  type: DocumentType;
   selectType: (type: DocumentType) => void;
   /** Waits for the last spoken words. Returns whether the editor has a draft to open. */
   writeEditorDraft: () => Promise<boolean>;
@@ -30,22 +29,23 @@ export function useCapture(documentId: string, initialDraft: CaptureDraft): Capt
   const { clientId } = initialDraft;
   const profile = useProfile();
   const today = useToday();
-  const [blankInput] = useState(() => ({
-    ...createBlankInput(initialDraft.type, profile, today),
-    id: documentId,
-    clientId,
-  }));
+  // The type that the text names applies until the user selects one. A resumed draft keeps its own.
+  const [selectedType, selectType] = useState(initialDraft.text ? initialDraft.type : null);
+  const baseType = selectedType ?? initialDraft.type;
+  const baseInput = useMemo(
+    () => ({ ...createBlankInput(baseType, profile, today), id: documentId, clientId }),
+    [baseType, profile, today, documentId, clientId],
+  );
+
   const dictation = useDictation(initialDraft.text);
   const text = useStore(dictation, (state) => state.text);
   const hasText = text.trim() !== '';
   const { stopListening } = dictation.getState();
-  const { previewDraft, createFinalDraft } = useJobDraft(text, blankInput);
-
-  // The type that the text names applies until the user selects one. A resumed draft keeps its own.
-  const [selectedType, selectType] = useState(initialDraft.text ? initialDraft.type : null);
-  const getType = ({ job }: JobDraft): DocumentType =>
-    selectedType ?? job.type ?? initialDraft.type;
-  const type = getType(previewDraft);
+  const { previewDraft, createFinalDraft } = useJobDraft(text, {
+    baseInput,
+    canChangeType: selectedType === null,
+  });
+  const { type } = previewDraft.input;
 
   const { scheduleWrite, writeNow } = useDraftAutosave(documentId);
   const isFinishedRef = useRef(false);
@@ -70,9 +70,8 @@ export function useCapture(documentId: string, initialDraft: CaptureDraft): Capt
     const finalText = await stopListening();
     if (wasListening && finalText.trim() === '') return false;
 
-    const draft = await createFinalDraft(finalText);
-    if (draft.limitMessage) return false;
-    return finishCapture({ stage: 'editor', input: { ...draft.input, type: getType(draft) } });
+    const { input, limitMessage } = await createFinalDraft(finalText);
+    return limitMessage === null && finishCapture({ stage: 'editor', input });
   }
 
   async function keepText(): Promise<boolean> {
@@ -87,7 +86,6 @@ export function useCapture(documentId: string, initialDraft: CaptureDraft): Capt
     dictation,
     hasText,
     previewDraft,
-    type,
     selectType,
     writeEditorDraft,
     keepText,

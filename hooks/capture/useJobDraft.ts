@@ -2,8 +2,7 @@ import { useDeferredValue, useId, useMemo } from 'react';
 
 import { useRegion } from '@/context/RuntimeContext';
 import { getParserRecords, type ParserRecords } from '@/db/parserRecords';
-import type { DocumentInput } from '@/domain/document';
-import { createJobDraft, type JobDraft } from '@/domain/jobDraft';
+import { createJobDraft, type JobDraft, type JobTarget } from '@/domain/jobDraft';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -17,7 +16,11 @@ interface JobDraftState {
 }
 
 /** Applies `text` to `baseInput`. Saved clients and prices load once, when `enabled` is first true. */
-export function useJobDraft(text: string, baseInput: DocumentInput, enabled = true): JobDraftState {
+export function useJobDraft(
+  text: string,
+  { baseInput, canChangeType }: JobTarget,
+  enabled = true,
+): JobDraftState {
   const { currency, issueDate } = baseInput;
   const { locale } = useRegion();
   const today = useToday();
@@ -35,13 +38,17 @@ export function useJobDraft(text: string, baseInput: DocumentInput, enabled = tr
 
   const deferredText = useDeferredValue(text);
   const previewDraft = useMemo(
-    () => createJobDraft(deferredText, baseInput, context),
-    [deferredText, baseInput, context],
+    () => createJobDraft(deferredText, { baseInput, canChangeType }, context),
+    [deferredText, baseInput, canChangeType, context],
   );
 
   async function createFinalDraft(finalText: string): Promise<JobDraft> {
     const loadedRecords = records ?? (await refetch()).data;
-    return createJobDraft(finalText, baseInput, { ...context, ...loadedRecords });
+    return createJobDraft(
+      finalText,
+      { baseInput, canChangeType },
+      { ...context, ...loadedRecords },
+    );
   }
 
   return { previewDraft, createFinalDraft };

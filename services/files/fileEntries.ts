@@ -1,5 +1,5 @@
 import { requireNativeModule } from 'expo';
-import { type Directory, File } from 'expo-file-system';
+import { type Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 /** Implemented in modules/backup-exclusion. */

@@ -14,8 +14,9 @@ import { formatMoney } from '@/domain/money';
 
 import { DocumentStatusChip } from './DocumentStatusChip';
 
-/** From this system font scale, a name and a total no longer fit side by side. */
-const STACKED_LAYOUT_FONT_SCALE = 1.5;
+/** In points at the default font scale: the margins, the menu button and a short name. */
+const MIN_WIDTH_WITHOUT_TOTAL = 220;
+const DIGIT_WIDTH = 9.5;
 
 interface DocumentRowProps {
   document: DocumentSummary;
@@ -43,8 +44,7 @@ export const DocumentRow = memo(function DocumentRow({
   onMenuPress,
 }: DocumentRowProps): ReactElement {
   const { locale } = useRegion();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_LAYOUT_FONT_SCALE;
-  const lineClassName = isStacked ? 'items-start' : 'flex-row items-center justify-between gap-2';
+  const { width, fontScale } = useWindowDimensions();
 
   const status = getDisplayStatus(document, today);
   const date = formatRowDate(document, locale, today);
@@ -52,6 +52,20 @@ export const DocumentRow = memo(function DocumentRow({
   const subtitle = hideClient ? date : `${document.number} · ${date}`;
   const total = formatMoney(document.total, document.currency, locale);
   const handleMenuPress = onMenuPress && ((): void => onMenuPress(document));
+  const isStacked = width / fontScale < MIN_WIDTH_WITHOUT_TOTAL + total.length * DIGIT_WIDTH;
+
+  const isVoid = status === 'void';
+  const totalText = (
+    <Text
+      variant="bodyStrong"
+      tone={isVoid ? 'muted' : 'default'}
+      tabular
+      className={isVoid ? 'line-through' : ''}
+    >
+      {total}
+    </Text>
+  );
+  const statusChip = <DocumentStatusChip status={status} />;
 
   return (
     <View>
@@ -62,25 +76,24 @@ export const DocumentRow = memo(function DocumentRow({
         onLongPress={handleMenuPress}
         className={`gap-0.5 py-3 pl-4 active:bg-surface-muted ${onMenuPress ? 'pr-10' : 'pr-4'}`}
       >
-        <View className={lineClassName}>
-          <Text variant="bodyStrong" numberOfLines={2} className="shrink">
+        <View className="flex-row items-start gap-2">
+          <Text variant="bodyStrong" numberOfLines={2} className="flex-1">
             {title}
           </Text>
-          <Text
-            variant="bodyStrong"
-            tone={status === 'void' ? 'muted' : 'default'}
-            tabular
-            className={status === 'void' ? 'line-through' : ''}
-          >
-            {total}
-          </Text>
+          {!isStacked && totalText}
         </View>
-        <View className={lineClassName}>
-          <Text variant="caption" tone="muted" numberOfLines={2} className="shrink">
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" tone="muted" numberOfLines={2} className="flex-1">
             {subtitle}
           </Text>
-          <DocumentStatusChip status={status} />
+          {!isStacked && statusChip}
         </View>
+        {isStacked && (
+          <View className="mt-1 flex-row flex-wrap items-center gap-2">
+            {totalText}
+            {statusChip}
+          </View>
+        )}
         {isConflictCopy(document.number) && (
           <Chip
             label="Conflict copy"

@@ -19,6 +19,10 @@ function canMarkPaid({ type, status }: DocumentSummary): boolean {
   return type === 'invoice' && (status === 'draft' || status === 'sent');
 }
 
+function formatSubtitle({ clientName, total, currency }: DocumentSummary, locale: string): string {
+  return [formatMoney(total, currency, locale), clientName].filter(Boolean).join(' · ');
+}
+
 export function DocumentRowMenu({ document, onClose }: DocumentRowMenuProps): ReactElement {
   const { locale } = useRegion();
   const { setStatus, duplicateDocument } = useDocumentActions();
@@ -47,16 +51,10 @@ export function DocumentRowMenu({ document, onClose }: DocumentRowMenuProps): Re
       <MenuSheet
         visible={document !== null}
         title={document?.number ?? ''}
+        subtitle={document ? formatSubtitle(document, locale) : ''}
         items={document ? buildMenuItems(document) : []}
         onClose={onClose}
-      >
-        {document && (
-          <Text tone="muted">
-            {document.clientName ?? 'No client'} ·{' '}
-            {formatMoney(document.total, document.currency, locale)}
-          </Text>
-        )}
-      </MenuSheet>
+      />
       <DeleteDocumentSheet document={documentToDelete} onClose={() => setDocumentToDelete(null)} />
     </>
   );

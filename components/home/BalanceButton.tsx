@@ -27,7 +27,7 @@ export function BalanceButton({
       aria-selected={isSelected}
       accessibilityHint={isSelected ? 'Shows all invoices' : 'Shows only these invoices'}
       onPress={onPress}
-      className={`min-w-[49%] max-w-full grow rounded-field px-2 py-1.5 active:opacity-70 ${isSelected ? 'bg-hero-border' : 'bg-transparent'}`}
+      className={`min-w-[49%] max-w-full rounded-field px-2 py-1.5 active:opacity-70 ${isSelected ? 'bg-hero-border' : 'bg-transparent'}`}
     >
       <Text variant="caption" tone="on-hero-muted">
         {label}

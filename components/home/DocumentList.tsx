@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { DocumentRow } from '@/components/documents/DocumentRow';
@@ -19,7 +19,8 @@ import { useToday } from '@/hooks/useClock';
 import { DocumentListHeader } from './DocumentListHeader';
 import { EmptyDocumentList } from './EmptyDocumentList';
 import { type DocumentListItem, groupByMonth } from './groupByMonth';
-import { DEFAULT_LIST_FILTER, type ListFilter } from './listFilter';
+import type { ListFilter } from './listFilter';
+import { useListFilter } from './useListFilter';
 
 interface DocumentListProps {
   overview: HomeOverview;
@@ -38,7 +39,7 @@ export function DocumentList({
   const listRef = useRef<FlashListRef<DocumentListItem>>(null);
   useScrollToTop(listRef);
 
-  const [filter, setFilter] = useState(DEFAULT_LIST_FILTER);
+  const [filter, setFilter] = useListFilter(overview);
   const { type, searchQuery, selection } = filter;
   const documents = useDocumentList({ today, type, searchQuery, ...selection });
   const items = useMemo(() => groupByMonth(documents.items), [documents.items]);

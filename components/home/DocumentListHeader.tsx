@@ -31,16 +31,21 @@ export function DocumentListHeader({
   onFilterChange,
   onDiscardDraftPress,
 }: DocumentListHeaderProps): ReactElement {
+  // The cards above the controls give way to filtered results, which must fit above the keyboard.
+  const isSearching = filter.searchQuery !== '';
+  const isFiltered = isSearching || filter.selection !== null;
+
   return (
     <View className="gap-3 pt-1">
-      {/* A search hides the summary, so that its results fit above the keyboard. */}
-      {filter.searchQuery === '' && (
+      {!isSearching && (
+        <BalanceCard
+          balances={overview.balances}
+          selection={filter.selection}
+          onSelect={(selection) => onFilterChange({ ...DEFAULT_LIST_FILTER, selection })}
+        />
+      )}
+      {!isFiltered && (
         <>
-          <BalanceCard
-            balances={overview.balances}
-            selection={filter.selection}
-            onSelect={(selection) => onFilterChange({ ...DEFAULT_LIST_FILTER, selection })}
-          />
           <BackupNotice />
           <UnsavedDraftList drafts={overview.drafts} onDiscardPress={onDiscardDraftPress} />
         </>

@@ -44,24 +44,31 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-3 flex-row items-center rounded-3xl border border-border bg-surface"
-      style={[SHADOWS.floating, { height, bottom }]}
-    >
-      {renderTab('index')}
-      {renderTab('clients')}
-      <Pressable
-        role="button"
-        aria-label="Say a job"
-        accessibilityHint="Starts listening for a new invoice or estimate"
-        onPress={() => router.navigate('/capture?listen=1')}
-        className="mx-2 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-75"
+    <>
+      {/* Hides the content that scrolls past the bar. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: bottom + height / 2 }}
+      />
+      <View
+        role="tablist"
+        className="absolute inset-x-3 flex-row items-center rounded-3xl border border-border bg-surface px-1"
+        style={[SHADOWS.floating, { height, bottom }]}
       >
-        <Icon name="mic" size={28} tone="on-accent" />
-      </Pressable>
-      {renderTab('presets')}
-      {renderTab('settings')}
-    </View>
+        {renderTab('index')}
+        {renderTab('clients')}
+        <Pressable
+          role="button"
+          aria-label="Say a job"
+          accessibilityHint="Starts listening for a new invoice or estimate"
+          onPress={() => router.navigate('/capture?listen=1')}
+          className="mx-1 h-14 w-14 items-center justify-center rounded-full bg-accent active:opacity-75"
+        >
+          <Icon name="mic" size={28} tone="on-accent" />
+        </Pressable>
+        {renderTab('presets')}
+        {renderTab('settings')}
+      </View>
+    </>
   );
 }

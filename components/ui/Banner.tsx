@@ -40,7 +40,7 @@ export function Banner({
 
   return (
     <View
-      className={`flex-row items-start gap-3 rounded-card border border-border px-4 py-3 ${TINTS[tone].className}`}
+      className={`flex-row items-start gap-3 rounded-card border border-text/10 px-4 py-3 ${TINTS[tone].className}`}
     >
       <View
         className={`h-10 w-10 items-center justify-center rounded-field ${isWarning ? 'bg-accent' : 'bg-surface'}`}
@@ -50,7 +50,7 @@ export function Banner({
       <View className="min-h-10 flex-1 justify-center">
         <Text variant="bodyStrong">{title}</Text>
         {Boolean(message) && (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone={isWarning ? 'muted' : 'default'}>
             {message}
           </Text>
         )}

@@ -15,7 +15,7 @@ export interface MenuItem extends ButtonAction {
 
 interface MenuSheetProps extends Pick<
   SheetProps,
-  'visible' | 'title' | 'onClose' | 'headerAction' | 'children'
+  'visible' | 'title' | 'onClose' | 'subtitle' | 'children'
 > {
   items: readonly MenuItem[];
 }

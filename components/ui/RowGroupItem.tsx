@@ -10,11 +10,12 @@ interface RowGroupItemProps {
 /** One row of a virtualized list; consecutive items look like a single RowGroup. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactElement {
   const topClassName = isFirst ? 'rounded-t-card' : 'rounded-t-none';
-  const bottomClassName = isLast ? 'rounded-b-card border-b' : 'rounded-b-none border-b-0';
+  // Adjacent borders overlap, so a rounded list offset leaves no gap between two rows.
+  const bottomClassName = isLast ? 'rounded-b-card' : '-mb-px rounded-b-none';
 
   return (
     <View
-      className={`overflow-hidden border-x border-t border-border bg-surface ${topClassName} ${bottomClassName}`}
+      className={`overflow-hidden border border-border bg-surface ${topClassName} ${bottomClassName}`}
     >
       {children}
     </View>

@@ -8,6 +8,7 @@ import { Text } from './Text';
 
 export interface SheetContentProps {
   title: string;
+  subtitle?: string;
   headerAction?: ReactNode;
   /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
@@ -28,6 +29,7 @@ interface SheetPanelProps extends SheetContentProps {
 export const SheetPanel = memo(
   function SheetPanel({
     title,
+    subtitle,
     headerAction,
     footer,
     layout,
@@ -42,9 +44,16 @@ export const SheetPanel = memo(
           <View collapsable={false} className="px-4 py-2">
             <View className="mb-2 h-[5px] w-9 self-center rounded-full bg-border-strong" />
             <View className="min-h-11 flex-row items-center gap-3">
-              <Text role="heading" variant="heading" numberOfLines={3} className="flex-1">
-                {title}
-              </Text>
+              <View className="flex-1">
+                <Text role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {Boolean(subtitle) && (
+                  <Text tone="muted" numberOfLines={2} className="pb-1">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
               {headerAction}
             </View>
           </View>

@@ -1,14 +1,20 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
-import { hasDocuments, listBalances } from '@/db/documents/documentList';
+import { hasDocuments, listBalances, listDocuments } from '@/db/documents/documentList';
+import { getLastInsertedDocument } from '@/db/documents/lastInsertedDocument';
 import { listUnsavedDrafts } from '@/db/unsavedDrafts';
+import type { Document } from '@/domain/document';
 import type { CurrencyBalance } from '@/domain/documentList';
 import type { UnsavedDraft } from '@/domain/unsavedDraft';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
+const FIRST_ROW = { offset: 0, limit: 1 };
+
 export interface HomeOverview {
   hasDocuments: boolean;
+  hasInvoices: boolean;
+  lastInsertedDocument: Pick<Document, 'id' | 'type'> | null;
   balances: CurrencyBalance[];
   drafts: UnsavedDraft[];
 }
@@ -19,6 +25,8 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
     ['homeOverview', today],
     async (session) => ({
       hasDocuments: await hasDocuments(session),
+      hasInvoices: (await listDocuments(session, { today, type: 'invoice' }, FIRST_ROW)).length > 0,
+      lastInsertedDocument: await getLastInsertedDocument(session),
       balances: await listBalances(session, today),
       drafts: await listUnsavedDrafts(session),
     }),

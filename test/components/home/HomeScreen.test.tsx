@@ -70,9 +70,26 @@ describe('list', () => {
   });
 
   test('a segment with no documents says so', async () => {
+    await renderHome([SENT]);
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Estimates' }));
+
+    expect(await screen.findByRole('heading', { name: 'No estimates yet' })).toBeOnTheScreen();
+  });
+
+  test('a user with only estimates starts on that segment', async () => {
     await renderHome([ESTIMATE]);
 
-    expect(await screen.findByRole('heading', { name: 'No invoices yet' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Estimates' })).toBeChecked();
+  });
+
+  test('a newly saved document is listed, whatever the filter was', async () => {
+    const { database } = await renderHome([SENT]);
+    await fillField(SEARCH_LABEL, 'cafe');
+
+    await act(() => seedDocument(database, { type: 'estimate' }));
+
+    await waitFor(() => expect(getListedNumbers()).toEqual(['EST-0001']));
   });
 
   test('search ignores case and accents', async () => {

@@ -1,9 +1,12 @@
+import sumBy from 'lodash/sumBy';
+
 import { formatCount } from './formatCount';
+import { SMALL_NUMBERS, TENS } from './parser/vocabulary/numbers';
 
 const NET_TERMS_PATTERN = /\bnet[ -]?(\d+)(?: days)?\b|^due (?:up)?on receipt\b/im;
 /** A period that follows a payment word, as in "Payment is due within 30 days". */
 const PAYMENT_PERIOD_PATTERN =
-  /\b(due|pay|paid|payable|payment) (?:(?:with)?in (\w+) (?:business |working )?(day|week|month)s?|(?:up)?on (?:receipt|completion))\b/i;
+  /\b(due|pay|paid|payable|payment) (?:(?:with)?in (\w+|\w+ty[ -]\w+)(?: \(\d+\))? (?:business |working )?(day|week|month)s?|(?:up)?on (?:receipt|completion))\b/i;
 /** A period with no payment word, as in "14 days" or "Terms: 14 days from the invoice date". */
 const BARE_PERIOD_PATTERN = /(^|terms:? )(\d+) days?(?=\.?$| (?:from|after) (?:the )?invoice)/im;
 
@@ -24,6 +27,15 @@ export function alignTermsWithDueDays(terms: string, dueDays: number): string {
     .replace(BARE_PERIOD_PATTERN, (_match, prefix: string) => prefix + formatCount(dueDays, 'day'));
 }
 
+/** Reads `30`, `thirty`, `forty-five` or `a`; returns NaN for other text. */
+function parseCount(text: string): number {
+  if (text === 'a') return 1;
+  return sumBy(
+    text.split(/[ -]/),
+    (word) => SMALL_NUMBERS.get(word) ?? TENS.get(word) ?? Number(word),
+  );
+}
+
 /** Returns the days to pay that `terms` states, or null if it states none. */
 export function parseTermsDueDays(terms: string): number | null {
   const netMatch = NET_TERMS_PATTERN.exec(terms);
@@ -35,7 +47,7 @@ export function parseTermsDueDays(terms: string): number | null {
   const periodMatch = PAYMENT_PERIOD_PATTERN.exec(terms.toLowerCase());
   if (!periodMatch) return null;
   const [, , count = '0', unit = 'day'] = periodMatch;
-  const dueDays = Number(count) * (DAYS_PER_UNIT[unit] ?? 1);
+  const dueDays = parseCount(count) * (DAYS_PER_UNIT[unit] ?? 1);
   return Number.isNaN(dueDays) ? null : dueDays;
 }
 

@@ -38,13 +38,26 @@ export async function isNumberInUse(
   return match !== undefined;
 }
 
+async function getUsedNumberKeys(session: Session, type: DocumentType): Promise<Set<string>> {
+  const rows = await session
+    .select({ numberKey: documentTable.numberKey })
+    .from(documentTable)
+    .where(and(eq(documentTable.type, type), isLiveDocument));
+  return new Set(rows.map(({ numberKey }) => numberKey));
+}
+
 /** Returns the number that the next saved document of `type` gets, without reserving it. */
 export async function getNextDocumentNumber(session: Session, type: DocumentType): Promise<string> {
   const profile = await getProfile(session);
   const fields = NUMBERING_FIELDS[type];
+  const nextNumber = formatDocumentNumber(profile[fields.prefix], profile[fields.sequence]);
+  if (!(await isNumberInUse(session, { type, number: nextNumber }))) return nextNumber;
+
+  // A lowered sequence can have thousands of numbers to skip, so they are read in one query.
+  const usedKeys = await getUsedNumberKeys(session, type);
   for (let sequence = profile[fields.sequence]; ; sequence += 1) {
     const number = formatDocumentNumber(profile[fields.prefix], sequence);
-    if (!(await isNumberInUse(session, { type, number }))) return number;
+    if (!usedKeys.has(getNumberKey(number))) return number;
   }
 }
 

@@ -34,7 +34,8 @@ type DefaultsFieldSchemas = {
 };
 
 export function createDefaultsFieldSchemas(locale: string): DefaultsFieldSchemas {
-  const numberSchema = createNumberInputSchema(locale);
+  // NaN fails the integer schemas, whose messages ask for a whole number.
+  const numberSchema = createNumberInputSchema(locale).catch(NaN);
   return {
     currency: shape.currency,
     defaultTaxRate: createPercentInputSchema(locale),
@@ -60,7 +61,11 @@ export function createDefaultsFormSchema(
       const statedDueDays = parseTermsDueDays(defaultTerms);
       return statedDueDays === null || statedDueDays === defaultDueDays;
     },
-    { path: ['defaultTerms'], error: 'Make these terms match the days to pay' },
+    {
+      path: ['defaultTerms'],
+      error: 'Make these terms match the days to pay',
+      when: ({ issues }) => issues.length === 0,
+    },
   );
 }
 

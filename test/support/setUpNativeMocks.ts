@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
+import { FakeAds } from '@/dev/FakeAds';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
@@ -44,3 +46,9 @@ jest.mock('@/context/runtime', () => {
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// An ad loads on a timer, which can fire between two steps of a test.
+const { onLoaded } = FakeAds.prototype;
+FakeAds.prototype.onLoaded = function (listener) {
+  return onLoaded.call(this, () => act(listener));
+};

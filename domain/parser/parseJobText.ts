@@ -10,7 +10,7 @@ import { resolveNumbers } from './amounts/resolveNumbers';
 import { collectNotes } from './collectNotes';
 import { applyLineEdits } from './lines/applyLineEdits';
 import { buildLines } from './lines/buildLines';
-import { isNote } from './lines/clause';
+import { partitionClauses } from './lines/clause';
 import { createReviewLine } from './lines/draftLine';
 import { fillMissingRates } from './lines/fillMissingRates';
 import { finishLines } from './lines/finishLines';
@@ -44,12 +44,9 @@ function readTokens(text: string, context: ParserContext): Tokens {
 export function parseJobText(text: string, context: ParserContext): ParsedJob {
   const tokens = readTokens(text, context);
   const { fields, statements } = resolveStatements(tokens);
-  const clauses = mergeClauses(splitClauses(tokens), context.savedLineItems);
+  const clauses = partitionClauses(mergeClauses(splitClauses(tokens), context.savedLineItems));
 
-  let lines = buildLines(
-    clauses.filter((clause) => !isNote(clause)),
-    context.currency,
-  );
+  let lines = buildLines(clauses.items, context.currency);
   lines = fillMissingRates(lines, context.savedLineItems);
   lines = applyLineEdits(lines, statements);
   lines = removeStatedTotals(lines, fields);
@@ -57,7 +54,7 @@ export function parseJobText(text: string, context: ParserContext): ParsedJob {
     if (statement.reviewReason) lines.push(createReviewLine(statement, statement.reviewReason));
   }
 
-  const notes = collectNotes(statements, clauses.filter(isNote));
+  const notes = collectNotes(statements, clauses.notes);
   if (notes.length > MAX_LONG_TEXT_LENGTH) {
     const excess = { text: notes.slice(MAX_LONG_TEXT_LENGTH), offset: text.length };
     lines.push(createReviewLine(excess, 'overLimit'));

@@ -14,10 +14,11 @@ import {
   DIMENSIONS,
   NUMBER_LABELS,
   PLACE_LABELS,
+  SEQUENCE_LABELS,
   SIZE_WORDS,
   STREET_SUFFIXES,
 } from '@/domain/parser/vocabulary/units';
-import { getNounPhrase, isContent, isPlural } from '@/domain/parser/wordClass';
+import { getNounPhrase, isContent } from '@/domain/parser/wordClass';
 
 const YEAR = /^(19[5-9]|20[0-4])\d$/;
 
@@ -60,15 +61,23 @@ function findNumberFirstEnd(tokens: Tokens, index: number): number | undefined {
   return findDimensionEnd(tokens, index);
 }
 
+function isPlaceLabel(tokens: Tokens, index: number): boolean {
+  const key = getKey(tokens, index);
+  const isOneDigit = tokens[index + 1]?.text.length === 1;
+  if (!PLACE_LABELS.has(key) && !(SEQUENCE_LABELS.has(key) && isOneDigit)) return false;
+  const opensItem =
+    !isContent(tokens[index - 1]) &&
+    tokens[index + 2] !== undefined &&
+    getKey(tokens, index + 2) !== '.';
+  const hasPrice = tokens.slice(index + 2, index + 4).some((token) => token.type === 'price');
+  return isOneDigit || opensItem || hasPrice || PREPOSITIONS.has(getKey(tokens, index - 1));
+}
+
 /** Returns the end of a label and its number: "Cat 6", "in unit 12". */
 function findLabelFirstEnd(tokens: Tokens, index: number): number | undefined {
-  const key = getKey(tokens, index);
-  const isPlace =
-    PLACE_LABELS.has(key) &&
-    (PREPOSITIONS.has(getKey(tokens, index - 1)) ||
-      (isBoundary(tokens[index - 1]) && !isBoundary(tokens[index + 2])) ||
-      tokens.slice(index + 2, index + 4).some((token) => token.type === 'price'));
-  const numberIndex = isPlace ? index + 1 : skipPhrase(NUMBER_LABELS, tokens, index);
+  const numberIndex = isPlaceLabel(tokens, index)
+    ? index + 1
+    : skipPhrase(NUMBER_LABELS, tokens, index);
   return numberIndex > index && tokens[numberIndex]?.type === 'number'
     ? numberIndex + 1
     : undefined;

@@ -1,4 +1,5 @@
 import {
+  type Amount,
   canBePrice,
   getKey,
   isAmount,
@@ -30,6 +31,13 @@ export interface NumberContext {
 
 /** How far apart a count and its price can be, in tokens. */
 export const MAX_ITEM_LENGTH = 12;
+
+/** Where the grammar allows both, a larger number is more often a price than a count. */
+const MAX_LIKELY_COUNT = 20;
+
+export function isLikelyCount({ value }: Amount): boolean {
+  return Number.isInteger(value) && value <= MAX_LIKELY_COUNT;
+}
 
 function followsUncountedRate(recent: Tokens): boolean {
   const rateIndex = recent.findLastIndex((token) => token.type !== 'break' && !isEmptyWord(token));

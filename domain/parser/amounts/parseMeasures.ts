@@ -23,6 +23,7 @@ import {
 } from '@/domain/parser/vocabulary/units';
 import { getNounClass, getNounPhrase, getSingular, isPlural } from '@/domain/parser/wordClass';
 
+import { isLikelyCount } from './numberContext';
 import { readFraction } from './readFraction';
 
 const MINUTES_PER_HOUR = 60;
@@ -65,23 +66,28 @@ function readAddedMinutes(tokens: Tokens, index: number): PhraseMatch<number> | 
   return unitKey === 'at' || unitKey === '@' ? { value, end: numberIndex + 1 } : undefined;
 }
 
-/** A measure directly before a noun can be that noun's size. */
+/** A measure whose unit is not plural can be a size: "a 50 gallon", "2 gal expansion tank". */
 function getSizeRole(
   tokens: Tokens,
   start: number,
   end: number,
-  multiple: number,
+  unit: LineUnit,
 ): QuantityTerms['role'] {
+  const [previous, number] = [tokens[start - 1], tokens[start]];
+  const unitKey = getKey(tokens, end - 1);
+  if (number?.type !== 'number' || unit === 'ea' || /s$|^feet$/.test(unitKey)) return undefined;
+
   const nouns = getNounPhrase(tokens, end).map(({ key }) => getSingular(key));
-  const lastNoun = nouns.at(-1);
-  if (!lastNoun) return undefined;
-  const isSize =
-    (multiple > 1 && SINGULAR_UNITS.has(getKey(tokens, end - 1))) ||
-    DETERMINERS.has(getKey(tokens, start - 1)) ||
-    tokens[start - 1]?.type === 'number' ||
-    CONTAINERS.has(nouns[0] ?? '') ||
-    ['piece', 'supply'].includes(getNounClass(lastNoun) ?? '');
-  return isSize ? 'size' : 'possibleSize';
+  const isSingular = number.value > 1 && SINGULAR_UNITS.has(unitKey);
+  const isCounted = previous?.type === 'number' && isLikelyCount(previous);
+  const hasArticle = DETERMINERS.has(previous?.key ?? '');
+  if (nouns.length === 0) return isSingular && hasArticle ? 'size' : undefined;
+  if (isSingular || isCounted) return 'size';
+  if (TIME_UNITS.has(unit)) return undefined;
+  const headClass = getNounClass(nouns.at(-1) ?? '');
+  const isSoldByPiece =
+    headClass === 'piece' || headClass === 'supply' || CONTAINERS.has(nouns[0] ?? '');
+  return hasArticle || (isSoldByPiece && !unit.startsWith('sq')) ? 'size' : 'possibleSize';
 }
 
 function readMeasure(tokens: Tokens, index: number): Span | undefined {
@@ -103,12 +109,7 @@ function readMeasure(tokens: Tokens, index: number): Span | undefined {
   const perItem = matchPhrase(PER_ITEM_SUFFIXES, tokens, end);
   if (perItem) return { end: perItem.end, meaning: { ...quantity, role: 'perItem' } };
 
-  const unitKey = getKey(tokens, end - 1);
-  const canBeSize = TIME_UNITS.has(unit)
-    ? multiple.value > 1 && SINGULAR_UNITS.has(unitKey)
-    : !unitKey.endsWith('s') && unitKey !== 'feet' && unit !== 'ea';
-  const role = canBeSize ? getSizeRole(tokens, index, end, multiple.value) : undefined;
-  return { end, meaning: { ...quantity, role } };
+  return { end, meaning: { ...quantity, role: getSizeRole(tokens, index, end, unit) } };
 }
 
 function readCrew(tokens: Tokens, index: number): Span | undefined {

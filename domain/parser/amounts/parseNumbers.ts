@@ -105,13 +105,14 @@ function appendScales(tokens: Tokens, head: Reading, maxScale = Infinity): Readi
   if (!restHead) return appendScales(tokens, scaled, maxScale);
 
   const rest = appendScales(tokens, restHead, scale);
-  // In "five hundred and two valves", the last word can count the next item.
-  const isAmbiguous =
+  // In "five hundred and two valves", the last word counts the next item. Before a unit, it may.
+  const isCount =
     rest.value < 10 &&
     isPlural(getKey(tokens, rest.end)) &&
     !matchPhrase(CURRENCY_NAMES, tokens, rest.end);
+  if (isCount && !isMeasureWord(tokens, rest.end)) return { ...scaled, ambiguity: 'value' };
   const sum = { value: scaled.value + rest.value, end: rest.end };
-  return appendScales(tokens, isAmbiguous ? { ...sum, ambiguity: 'value' } : sum, maxScale);
+  return appendScales(tokens, isCount ? { ...sum, ambiguity: 'value' } : sum, maxScale);
 }
 
 /** Reads a number that starts with no digit or number word: "a grand", "point five". */

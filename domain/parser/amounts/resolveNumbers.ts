@@ -14,20 +14,18 @@ import {
 } from '@/domain/parser/token';
 import { MONTHS } from '@/domain/parser/vocabulary/dates';
 import { DETERMINERS, NUMBER_HOMOPHONES } from '@/domain/parser/vocabulary/grammar';
-import { PRICE_PREFIXES } from '@/domain/parser/vocabulary/prices';
+import { PRICE_PREFIXES, RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
 import { COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
 import { getNounPhrase, isWorkVerb } from '@/domain/parser/wordClass';
 
-import { getNumberContext, MAX_ITEM_LENGTH, type NumberContext } from './numberContext';
+import {
+  getNumberContext,
+  isLikelyCount,
+  MAX_ITEM_LENGTH,
+  type NumberContext,
+} from './numberContext';
 
 type NumberToken = TokenOf<'number'>;
-
-/** Where the grammar allows both, a larger number is more often a price than a count. */
-const MAX_LIKELY_COUNT = 20;
-
-function isLikelyCount({ value }: NumberToken): boolean {
-  return Number.isInteger(value) && value <= MAX_LIKELY_COUNT;
-}
 
 /** True if a number before a noun counts or sizes that noun, and does not price the words before. */
 function belongsToNoun(number: NumberToken, { before, after, nextAmount }: NumberContext): boolean {
@@ -95,7 +93,8 @@ function hasQuantity(output: Tokens): boolean {
 function readPrefixedCount(tokens: Tokens, index: number, output: Tokens): Span | undefined {
   const prefix = matchPhrase(COUNT_PREFIXES, tokens, index);
   const number = prefix && tokens[prefix.end];
-  if (!prefix || number?.type !== 'number' || hasQuantity(output)) return undefined;
+  if (!prefix || number?.type !== 'number') return undefined;
+  if (RATE_SIGNS.has(getKey(tokens, index)) && hasQuantity(output)) return undefined;
   const role = output.at(-1)?.type === 'price' ? 'afterRate' : undefined;
   return { end: prefix.end + 1, meaning: { ...number, type: 'quantity', unit: 'ea', role } };
 }

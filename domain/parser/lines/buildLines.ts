@@ -1,9 +1,15 @@
-import { isAmount } from '@/domain/parser/token';
+import type { Token } from '@/domain/parser/token';
 import { ADJUSTMENT_WORDS, CONDITION_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
+import { isDuration } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import { classifyKind, type DescriptionClass, getContinuedClass } from './classifyKind';
+import {
+  classifyDescription,
+  classifyKind,
+  type DescriptionClass,
+  getContinuedClass,
+} from './classifyKind';
 import type { Clause } from './clause';
 import { describeClause, getSource } from './describeClause';
 import { createReviewLine, type DraftLine } from './draftLine';
@@ -22,7 +28,12 @@ function findOmission({ price, tokens }: Clause, description: string): ReviewRea
   if (!price || price.basis === 'pending' || price.basis === 'repeated') return 'missingPrice';
   if (!description) return 'missingDescription';
   if (tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
-  return tokens.some(({ key }) => ADJUSTMENT_WORDS.has(key)) ? 'chargeOrCredit' : undefined;
+  // A percentage before goods describes them: "96% furnace".
+  const isAdjustment = ({ type, key }: Token, index: number): boolean =>
+    type === 'percent'
+      ? classifyDescription(tokens.slice(index + 1, index + 4)) !== 'goods'
+      : ADJUSTMENT_WORDS.has(key);
+  return tokens.some(isAdjustment) ? 'chargeOrCredit' : undefined;
 }
 
 function buildLine(clause: Clause, currency: string, continuedClass?: DescriptionClass): DraftLine {
@@ -46,17 +57,24 @@ function buildLine(clause: Clause, currency: string, continuedClass?: Descriptio
   };
 }
 
-/** Builds one line from each clause that has a description, a quantity or a price. */
+/** Nearly every job has work in it. If no clause names any, the first unlisted noun does. */
+function getOpeningClass(clauses: readonly Clause[]): DescriptionClass | undefined {
+  const isWork = ({ tokens, quantities }: Clause): boolean =>
+    quantities.some(isDuration) || classifyDescription(tokens) === 'work';
+  return clauses[0]?.quantities.length || clauses.some(isWork) ? undefined : 'unlisted';
+}
+
+/** Builds one line from each clause. */
 export function buildLines(clauses: readonly Clause[], currency: string): DraftLine[] {
   let continuedClass: DescriptionClass | undefined;
-  return clauses
-    .filter(({ tokens, content }) => content.length > 0 || tokens.some(isAmount))
-    .map((clause) => {
-      const line = buildLine(clause, currency, continuedClass);
-      continuedClass =
-        line.kind === 'material'
-          ? undefined
-          : (continuedClass ?? getContinuedClass(clause.content));
-      return line;
-    });
+  return clauses.map((clause, index) => {
+    const line = buildLine(
+      clause,
+      currency,
+      index === 0 ? getOpeningClass(clauses) : continuedClass,
+    );
+    continuedClass =
+      line.kind === 'material' ? undefined : (continuedClass ?? getContinuedClass(clause.content));
+    return line;
+  });
 }

@@ -41,14 +41,19 @@ function isNamingWord(token: Token): boolean {
   return token.type === 'word' && (isContent(token) || isVerb) && !/\d/.test(token.key);
 }
 
+function isPhraseWord(word: Token, previous: Token | undefined): boolean {
+  if (previous?.type === 'quantity') return !CONTAINERS.has(getSingular(word.key));
+  return !isFiller(word) || CONNECTIVES.has(word.key);
+}
+
 /** Returns the keys of the phrase at `start`, which ends with its head: "oil filter" for the truck. */
 function getPhrase(tokens: Tokens, start: number): string[] {
   const isPart = (token: Token, index: number): boolean =>
     token.type === 'word'
-      ? !isFiller(token) || CONNECTIVES.has(token.key) || tokens[index - 1]?.type === 'quantity'
+      ? isPhraseWord(token, tokens[index - 1])
       : token.type === 'descriptor' || token.type === 'quantity';
   return tokens
-    .slice(start, skipWhile(tokens, start, isPart))
+    .slice(start, skipWhile(tokens, start + 1, isPart))
     .filter((token) => token.type === 'word' && !isFiller(token) && !PARTICLES.has(token.key))
     .map(({ key }) => key);
 }
@@ -104,7 +109,9 @@ export function classifyDescription(tokens: Tokens): DescriptionClass {
   const headClass = getHeadClass(phrase);
   const isListedTerm = phrase.length === 2 && getNounClass(phrase.join('_')) !== undefined;
   // "Shut off valve" is goods, but "tear off" and "break up concrete slab" are work.
-  const hasParticle = PARTICLES.has(getKey(tokens, wordIndex + 1));
+  const hasParticle =
+    PARTICLES.has(getKey(tokens, wordIndex + 1)) &&
+    (headClass !== undefined || phrase.length === 1);
   const isVerbPair =
     CONNECTIVES.has(getKey(tokens, wordIndex + 1)) &&
     phrase.slice(0, 2).every(getVerb) &&

@@ -1,5 +1,5 @@
 import { hasNoteCue } from '@/domain/parser/statements/readNote';
-import { isAmount, type Token, type TokenOf } from '@/domain/parser/token';
+import type { Token, TokenOf } from '@/domain/parser/token';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import { isContent } from '@/domain/parser/wordClass';
 
@@ -18,6 +18,7 @@ export interface Clause {
   content: Token[];
   quantities: Quantity[];
   price?: Price;
+  hasPercent: boolean;
   hasNoteCue: boolean;
 }
 
@@ -28,6 +29,7 @@ export function createClause(tokens: Token[], separator: Separator): Clause {
     content: tokens.filter(isContent),
     quantities: tokens.filter((token) => token.type === 'quantity'),
     price: tokens.find((token) => token.type === 'price'),
+    hasPercent: tokens.some((token) => token.type === 'percent'),
     hasNoteCue: hasNoteCue(tokens),
   };
 }
@@ -38,15 +40,23 @@ export function appendClause(clause: Clause, next: Clause): void {
   for (const token of next.content) clause.content.push(token);
   for (const quantity of next.quantities) clause.quantities.push(quantity);
   clause.price = next.price ?? clause.price;
+  clause.hasPercent ||= next.hasPercent;
   clause.hasNoteCue ||= next.hasNoteCue;
 }
 
 export function isNote(clause: Clause): boolean {
-  return (
-    clause.hasNoteCue &&
-    !clause.price &&
-    (clause.content.length > 0 || clause.tokens.some(isAmount))
-  );
+  return clause.hasNoteCue && !clause.price && !isEmpty(clause);
+}
+
+function isEmpty({ content, quantities, price, hasPercent }: Clause): boolean {
+  return content.length === 0 && quantities.length === 0 && !price && !hasPercent;
+}
+
+/** Text with no item at all is more likely stray speech than a note for the client. */
+export function partitionClauses(clauses: readonly Clause[]): { items: Clause[]; notes: Clause[] } {
+  const items = clauses.filter((clause) => !isNote(clause) && !isEmpty(clause));
+  const notes = clauses.filter(isNote);
+  return items.length > 0 ? { items, notes } : { items: notes, notes: [] };
 }
 
 /** True for "my rate is $60 an hour", which prices other clauses and bills nothing itself. */

@@ -13,7 +13,7 @@ import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
 import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
 import { getSingular, getVerb, isContent, isDuration, isFiller } from '@/domain/parser/wordClass';
 
-import { type Clause, type Quantity } from './clause';
+import type { Clause, Quantity } from './clause';
 
 function trimTokens(tokens: Tokens, isTrimmed: (token: Token) => boolean): Token[] {
   // A verb keeps its particle: "took down".
@@ -36,7 +36,7 @@ export function getSource(clause: Clause): Pick<Token, 'text' | 'offset'> {
 
 /** Capitalizes `text`, and lowers it first if it was typed in capitals. Models keep their case. */
 export function formatSentence(text: string): string {
-  const isUpperCase = text === text.toUpperCase() && /[A-Z]{5}|[A-Z] [A-Z]/.test(text);
+  const isUpperCase = text === text.toUpperCase() && /[A-Z]{5}|[A-Z]{4} | [A-Z]{4}/.test(text);
   const lowerWords = (): string => text.replace(/\b[A-Z']{2,}\b/g, (word) => word.toLowerCase());
   return upperFirst(isUpperCase ? lowerWords() : text);
 }
@@ -47,7 +47,7 @@ function findUnitNoun({ tokens, content }: Clause, count: Quantity | undefined):
   const noun = tokens[countIndex + 1];
   if (countIndex < 0 || !noun || noun !== content.at(-1) || content.length === 1) return undefined;
   const previous = tokens[countIndex - 1];
-  if (getVerb(previous?.key ?? '')) return undefined;
+  if (getVerb(previous?.key ?? '') && !CONTAINERS.has(getSingular(noun.key))) return undefined;
   const isDetached = isBoundary(previous) || previous?.type === 'price';
   return isDetached || [CONTAINERS, BILLING_NOUNS].some((nouns) => nouns.has(getSingular(noun.key)))
     ? noun

@@ -59,7 +59,8 @@ function continuesNote(clause: Clause, next: Clause): boolean {
 function completesPrice(clause: Clause, next: Clause): boolean {
   if (next.price) return next.price.value === 0 && !isDescribed(next) && !hasQuantity(next);
   if (next.quantities[0]?.role === 'afterRate') return true;
-  if (hasQuantity(clause) || !hasQuantity(next)) return false;
+  if (hasQuantity(clause)) return next.quantities[0]?.role === 'perItem' && !isDescribed(next);
+  if (!hasQuantity(next)) return false;
   const unit = clause.price?.unit;
   if (!unit) return !isDescribed(next) && (!hasDuration(next) || isWork(clause));
   return (
@@ -91,7 +92,7 @@ function completesDescription(clause: Clause, next: Clause): boolean {
   const nextClass = classifyClause(next);
   if (nextClass === 'work' || hasDuration(next)) return true;
   if (next.separator === 'comma') return !next.price;
-  return nextClass !== 'fee' && firstNounClass !== 'generic';
+  return clause.content.length === 1 || (nextClass !== 'fee' && firstNounClass !== 'generic');
 }
 
 /** True if `next` supplies what `clause` still lacks. */

@@ -4,8 +4,11 @@ import { getCurrencyDecimals } from '@/domain/currency';
 import { MAX_AMOUNT_MINOR, MAX_QUANTITY, QUANTITY_DECIMALS } from '@/domain/limits';
 import type { LineUnit } from '@/domain/lineItem';
 import { convertToMinorUnits } from '@/domain/parser/minorUnits';
+import type { Tokens } from '@/domain/parser/token';
+import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import type { ReviewReason } from '@/domain/reviewReason';
 
+import { classifyDescription } from './classifyKind';
 import type { Clause, Price } from './clause';
 import { type BilledQuantity, selectQuantity } from './selectQuantity';
 
@@ -27,30 +30,34 @@ const MAX_LIKELY_RATES: Partial<Record<LineUnit, number>> = {
   km: 3,
 };
 
-/** Above these rates, "four fifty" is more likely 4.50 than 450. */
-const MAX_RATES_IN_HUNDREDS: Partial<Record<LineUnit, number>> = {
-  hr: 999,
-  ea: 299,
-  day: Infinity,
-  week: Infinity,
-  month: Infinity,
-  ton: 299,
-  yd: 299,
-  'cu yd': 299,
-};
+/** Per these units, "four fifty" is 4.50. */
+const LOW_RATE_UNITS: readonly LineUnit[] = [
+  'ft',
+  'sq ft',
+  'm',
+  'sq m',
+  'gal',
+  'L',
+  'lb',
+  'kg',
+  'mi',
+  'km',
+];
 
 /** Tolerates binary rounding error, which `hasAtMostDecimals` does not. */
 function fitsDecimals(value: number, decimals: number): boolean {
   return Math.abs(round(value, decimals) - value) < 1e-9;
 }
 
-function getPriceValue({ value, ambiguity, basis }: Price, unit: LineUnit): number {
+/** Chooses between 450 and 4.50 for "four fifty". */
+function getPriceValue({ value, ambiguity, basis }: Price, unit: LineUnit, tokens: Tokens): number {
   if (ambiguity !== 'scale') return value;
   // A price in the thousands is a round one: "eleven fifty", but not "nineteen ninety-nine".
+  if (basis !== 'rate') return value >= 1000 && value % 25 !== 0 ? value / 100 : value;
   const isCents =
-    basis === 'rate'
-      ? value > (MAX_RATES_IN_HUNDREDS[unit] ?? 0)
-      : value >= 1000 && value % 25 !== 0;
+    LOW_RATE_UNITS.includes(unit) ||
+    (unit === 'ea' && classifyDescription(tokens) !== 'work') ||
+    (value >= 1000 && (unit === 'hr' || !TIME_UNITS.has(unit)));
   return isCents ? value / 100 : value;
 }
 
@@ -68,7 +75,7 @@ function findPriceDoubt(
 }
 
 function applyPrice(price: Price, quantity: BilledQuantity, currency: string): Pricing {
-  const value = getPriceValue(price, quantity.unit);
+  const { value } = price;
   const isRate = price.basis
     ? price.basis === 'rate'
     : quantity.token?.role === 'afterRate' ||
@@ -91,9 +98,10 @@ function applyPrice(price: Price, quantity: BilledQuantity, currency: string): P
 
 /** Returns the quantity and rate of `clause`, or undefined if they exceed the domain's limits. */
 export function priceClause(clause: Clause, currency: string): Pricing | undefined {
+  const { price, tokens } = clause;
   const stated = selectQuantity(clause);
-  const { quantity, rateMinor, reviewReason }: Pricing = clause.price?.value
-    ? applyPrice(clause.price, stated, currency)
+  const { quantity, rateMinor, reviewReason }: Pricing = price?.value
+    ? applyPrice({ ...price, value: getPriceValue(price, stated.unit, tokens) }, stated, currency)
     : { quantity: stated, rateMinor: 0 };
 
   const value = round(quantity.value, QUANTITY_DECIMALS);

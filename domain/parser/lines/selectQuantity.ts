@@ -5,7 +5,7 @@ import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
 import { isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import { type Clause, type Price, type Quantity } from './clause';
+import type { Clause, Quantity } from './clause';
 
 export interface BilledQuantity {
   value: number;
@@ -28,6 +28,9 @@ function findBilledToken({ tokens, quantities, price }: Clause): Quantity | unde
   const evident =
     definite.findLast(hasPriceUnit) ??
     candidates.findLast(hasPriceUnit) ??
+    (price?.basis === 'rate'
+      ? definite.findLast(({ offset }) => offset < price.offset)
+      : undefined) ??
     definite.findLast(isDuration);
   if (evident) return evident;
   if (price?.basis === 'rate')
@@ -73,7 +76,7 @@ function multiplyByCrew(
 
 /** Chooses what the price of `clause` is for. Its other quantities belong to the description. */
 export function selectQuantity(clause: Clause): BilledQuantity {
-  const { quantities, price } = clause;
+  const { tokens, quantities, price } = clause;
   const token = findBilledToken(clause);
   if (!token) {
     const reviewReason = needsQuantity(clause) ? 'missingQuantity' : undefined;
@@ -90,7 +93,11 @@ export function selectQuantity(clause: Clause): BilledQuantity {
   const { value, unit } = token;
   const billed = { value, unit, token, reviewReason: findDoubt(token, clause) };
   const crew = quantities.find(({ role }) => role === 'crew');
-  const repeatCount = token.role === 'perItem' ? quantities.find(({ role }) => !role) : undefined;
+  // "4 visits, 2 hours each" and "3 rooms x 2 hours" state a product.
+  const isFactor = token.role === 'perItem' || getKey(tokens, tokens.indexOf(token) - 1) === 'x';
+  const repeatCount = isFactor
+    ? quantities.find((other) => other !== token && !other.role)
+    : undefined;
   const repeated = { ...billed, value: value * (repeatCount?.value ?? 1) };
   return crew && isDuration(token) ? multiplyByCrew(repeated, crew, clause) : repeated;
 }

@@ -1,9 +1,11 @@
 import { matchPhrase } from '@/domain/parser/phrase';
+import { hasNoteCue } from '@/domain/parser/statements/readNote';
 import { getKey, isBoundary, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
 import {
   ARTICLES,
   CONNECTIVES,
   DETERMINERS,
+  PARTICLES,
   PREPOSITIONS,
   SUBJECTS,
 } from '@/domain/parser/vocabulary/grammar';
@@ -18,6 +20,7 @@ import {
   isWorkVerb,
 } from '@/domain/parser/wordClass';
 
+import { classifyDescription } from './classifyKind';
 import { type Clause, createClause, type Separator } from './clause';
 
 function isSeparator(token: Token): boolean {
@@ -48,6 +51,10 @@ function findItemStart(run: Tokens, start: number, end: number): number | undefi
   return index < end ? index : undefined;
 }
 
+function isMeasure(token: Token): boolean {
+  return token.type === 'quantity' && token.unit !== 'ea' && token.role !== 'size';
+}
+
 function findPrice(run: Tokens, start: number): number {
   return skipWhile(run, start, (token) => token.type !== 'price');
 }
@@ -66,43 +73,54 @@ function findNoteEnd(run: Tokens, start: number, priceIndex: number): number | u
   return cue && findItemStart(run, cue.end, priceIndex);
 }
 
-/** Ends time that has no rate before the next item: "3 hours | the ladder was $229". */
-function findUnpricedTimeEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
-  const price = run[priceIndex];
-  if (price?.type !== 'price' || TIME_UNITS.has(price.unit ?? '')) return undefined;
-  const timeEnd = skipWhile(run, start, (token) => !isDuration(token), priceIndex - start) + 1;
-  if (timeEnd >= priceIndex) return undefined;
-  const nounClass = getNounClass(getKey(run, priceIndex - 1));
-  const isGoodsNext =
-    !price.basis &&
-    isContent(run[timeEnd]) &&
-    !getVerb(getKey(run, timeEnd)) &&
-    nounClass !== 'labor' &&
-    nounClass !== 'rental';
-  const isDescribed = run.slice(start, timeEnd).some(isContent);
-  return (
-    findItemStart(run, timeEnd, priceIndex) ?? (isGoodsNext && isDescribed ? timeEnd : undefined)
-  );
+/** Ends a measure that the next price is not for: "3 hours | the ladder was $229". */
+function findUnpricedMeasureEnd(
+  run: Tokens,
+  start: number,
+  priceIndex: number,
+): number | undefined {
+  const measureIndex = skipWhile(run, start, (token) => !isMeasure(token), priceIndex - start);
+  const [measure, next, price] = [run[measureIndex], run[measureIndex + 1], run[priceIndex]];
+  if (measure?.type !== 'quantity' || price?.type !== 'price' || price.unit === measure.unit) {
+    return undefined;
+  }
+  if (next?.type === 'quantity' && next.unit === 'ea' && !next.role) return measureIndex + 1;
+  if (!isDuration(measure) || TIME_UNITS.has(price.unit ?? '')) return undefined;
+
+  const rest = run.slice(measureIndex + 1, priceIndex);
+  const isOtherItemNext =
+    isContent(next) &&
+    price.basis !== 'rate' &&
+    run.slice(start, measureIndex).some(isContent) &&
+    classifyDescription(rest) !== 'work' &&
+    getNounClass(getKey(run, priceIndex - 1)) !== 'rental';
+  return isOtherItemNext ? measureIndex + 1 : findItemStart(run, measureIndex + 1, priceIndex);
 }
 
 /** An item usually ends at its price, unless its description follows: "$75 for the post". */
 function findPricedItemEnd(run: Tokens, start: number, priceIndex: number): number {
   const priceEnd = priceIndex + 1;
   const nextPriceIndex = findPrice(run, priceEnd);
-  const isDescribed = run.slice(start, priceIndex).some(isContent);
+  const opensWithPrice = run
+    .slice(start, priceIndex)
+    .every((token) => isEmptyWord(token) && !PARTICLES.has(token.key));
   const hasPreposition = PREPOSITIONS.has(getKey(run, priceEnd));
-  if (nextPriceIndex === run.length) return hasPreposition ? run.length : priceEnd;
+  if (nextPriceIndex === run.length) {
+    const isDescriptionNext =
+      hasPreposition || (opensWithPrice && !hasNoteCue(run.slice(priceEnd)));
+    return isDescriptionNext ? run.length : priceEnd;
+  }
 
-  const isPriceFirstRun = !isDescribed && run.at(-1)?.type !== 'price' && priceIndex === start;
+  // "$65 trip charge $45 parts" ends with a word, unlike "$150 parts $20".
+  const isPriceFirstList = opensWithPrice && run.at(-1)?.type !== 'price';
   const hasArticle = ARTICLES.has(getKey(run, priceIndex - 1));
-  if (!hasPreposition && !hasArticle && !isPriceFirstRun) return priceEnd;
+  if (!hasPreposition && !hasArticle && !isPriceFirstList) return priceEnd;
 
-  const firstWordEnd =
-    skipWhile(run, priceEnd, (token) => token.type === 'word' && !isContent(token)) + 1;
+  const firstWordEnd = Math.min(skipWhile(run, priceEnd, isEmptyWord) + 1, nextPriceIndex);
   const itemStart = findItemStart(run, firstWordEnd, nextPriceIndex);
   if (itemStart) return itemStart;
-  if (isPriceFirstRun || PREPOSITIONS.has(getKey(run, nextPriceIndex + 1))) return nextPriceIndex;
-  return isDescribed ? priceEnd : Math.min(firstWordEnd, nextPriceIndex);
+  if (isPriceFirstList || PREPOSITIONS.has(getKey(run, nextPriceIndex + 1))) return nextPriceIndex;
+  return run.slice(start, priceIndex).some(isContent) ? priceEnd : firstWordEnd;
 }
 
 /** Splits tokens that have no separator between them into items. */
@@ -116,7 +134,7 @@ function splitRun(run: Tokens): Token[][] {
         ? run.length
         : (findTrailingCountEnd(run, start) ??
           findNoteEnd(run, start, priceIndex) ??
-          findUnpricedTimeEnd(run, start, priceIndex) ??
+          findUnpricedMeasureEnd(run, start, priceIndex) ??
           findPricedItemEnd(run, start, priceIndex));
     items.push(run.slice(start, end));
     start = end;

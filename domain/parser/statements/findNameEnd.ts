@@ -1,3 +1,4 @@
+import { skipPhrase } from '@/domain/parser/phrase';
 import {
   getKey,
   isAmount,
@@ -10,6 +11,7 @@ import type { ParserContext } from '@/domain/parser/types';
 import {
   BRANDS,
   BUSINESS_SUFFIXES,
+  NAME_ENDINGS,
   NAME_JOINERS,
   TITLES,
 } from '@/domain/parser/vocabulary/clients';
@@ -111,8 +113,8 @@ function countUncasedWords(tokens: Tokens, start: number): number {
 export function findLikelyNameEnd(tokens: Tokens, start: number, context: NameContext): number {
   const savedCount = countSavedNameWords(tokens, start, context);
   if (context.hasMixedCase && isCapitalized(tokens[start])) {
-    const capitalizedCount = countCapitalizedWords(tokens, start);
-    if (capitalizedCount > 0) return start + Math.max(savedCount, capitalizedCount);
+    const count = Math.max(savedCount, countCapitalizedWords(tokens, start));
+    return count > 0 ? skipPhrase(NAME_ENDINGS, tokens, start + count) : start;
   }
   if (savedCount > 0) return start + savedCount;
   const end = start + countUncasedWords(tokens, start);

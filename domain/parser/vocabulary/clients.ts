@@ -1,4 +1,4 @@
-import { createPhraseTable, createWordSet } from '@/domain/parser/phrase';
+import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/parser/phrase';
 import type { ParsedJob } from '@/domain/parser/types';
 
 export interface Heading {
@@ -32,6 +32,7 @@ export const HEADINGS = createPhraseTable<Heading>([
     'client|customer name',
     'this|that|job one? is|was for',
     'this ones for',
+    'this|it one? goes|going to',
     'send|make it|this out? to',
   ],
   [{ name: 'possible' }, 'job? for ,?', 'client|customer|charge|send|give'],
@@ -49,6 +50,9 @@ export const BUSINESS_SUFFIXES = createWordSet(`
   restaurant diner grill bistro brewing brewery market hotel inn salon studio gym fitness yoga farm
   farms motors logistics construction builders media publishing center family sons brothers
 `);
+
+/** Belong to a name although a comma or a lower-case letter comes first. */
+export const NAME_ENDINGS = createPhraseSet(',? inc|llc|ltd|jr|sr', 'family');
 
 /** Capitalized, but not clients: "pads for Honda Civic". */
 export const BRANDS = createWordSet(`

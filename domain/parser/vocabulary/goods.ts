@@ -15,12 +15,12 @@ export const BULK_GOODS = createWordSet(`
   felt fencing fertilizer filler flashing floor_finish fluid foam freon fuel gas glue granite gravel
   grout hardwood herbicide insulation killer lacquer laminate lime lining loam lubricant lumber
   marble mastic matting melt membrane mix molding mortar moulding mud mulch netting oil oxide
-  padding paint paneling paper pesticide pex pipe piping planking plaster plastic plywood
-  polyurethane porcelain primer putty pvc quartz r134a r22 r410a rebar refrigerant remover resin
-  rock romex salt sand sealant sealer seed sheathing sheeting sheetrock shelving silicone skirting
-  slurry soap sod soil solder solution spackle spray stabilizer stain stone stone_dust straw tape
-  thinner thinset topsoil tubing turf underlayment varnish vinyl wainscoting water wax
-  weather_stripping weatherstripping wire wood wrap
+  padding paint paneling paper paste pesticide pex pipe piping planking plaster plastic plywood
+  polyurethane porcelain powder primer putty pvc quartz r134a r22 r410a rebar refrigerant remover
+  resin rock romex salt sand sanded_grout sealant sealer seed sheathing sheeting sheetrock shelving
+  silicone skirting slurry soap sod soil solder solution spackle spray stabilizer stain stone
+  stone_dust straw tape thinner thinset topsoil treated_lumber tubing turf underlayment varnish
+  vinyl wainscoting water wax weather_stripping weatherstripping wire wood wrap
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
@@ -59,10 +59,11 @@ export const SURFACES = createWordSet(`
 
 /** Only ever worked on. */
 export const PLACES = createWordSet(`
-  apartment attic backyard basement bath bathroom bed bedroom ceiling chimney closet condo
-  crawlspace deck den driveway entry entryway exterior floor foyer garage garden hall hallway home
-  house interior kitchen lawn office patio pool porch roof room shed sidewalk stair staircase
-  stairwell step stump walkway wall yard
+  apartment attic backyard balcony basement bath bathroom bed bedroom ceiling chimney closet condo
+  crack crawlspace deck den driveway entry entryway exterior floor foyer gap garage garden hall
+  hallway hole home house interior kitchen landing lawn leak lobby mudroom office pantry patio pool
+  porch pothole roof room shed sidewalk stair staircase stairwell step stump sunroom walkway wall
+  yard
 `);
 
 /** Start a description, and so end a lower-case client name. */

@@ -26,9 +26,9 @@ export const PARTICLES = createWordSet('up down out off away');
 /** Grammar and conversation that no description starts or ends with. */
 const FILLERS = createWordSet(`
   " ' - / = actually again already alright am anyway approximately are arent basically be been being
-  did do going gonna had has have here heres hey him is isnt it its just lets like maybe me now oh
-  ok okay only oops please probably roughly so sorry still that thats them there theres today too us
-  was were where which will would x yeah yep yes yesterday yet ~ ’ “ ”
+  could did do even going gonna had has have here heres hey him is isnt it its just lets like maybe
+  me now oh ok okay only oops please probably roughly so sorry still that thats them there theres
+  today too us was were where which will would x yeah yep yes yesterday yet ~ ’ “ ”
 `);
 
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
@@ -61,6 +61,7 @@ export const HESITATIONS = createPhraseSet(
   'let me see|think ,?',
   'all right ,?',
   'what else',
+  'can you',
   'i think|guess|believe',
   'or so',
 );

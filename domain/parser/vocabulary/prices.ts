@@ -80,6 +80,8 @@ export const PRICE_SUBSTITUTES = createPhraseTable<PriceTerms['basis']>([
     'no price|cost yet',
     'dont|not have|know|sure of|on|about? a|the price|cost|number',
     'havent|not priced',
+    'price|cost? depends on *? *? *?',
+    'will|ill|to price|quote it|that later|separately',
     'need|have to get|check|look up? a|the price',
   ],
   ['repeated', 'at? the? same hourly? rate|price'],

@@ -158,7 +158,7 @@ export const NOTE_CUES = createPhraseSet(
   'deposit|upfront|payable|accept|accepted|venmo|zelle|paypal|interest|overdue|completion',
   'supplied|supplying|provided|providing|provides|excludes|excluded',
   'if|unless|until|must|dont|avoid|keep|stay|allow|should|will|ill',
-  'half|<percent> down|up',
+  'half|<percent> down|up|due|now|at|on|when|to',
   'late fee|fees|payment|payments',
   'good for <quantity>',
   'do|does not',
@@ -180,7 +180,7 @@ export const NOTE_CUES = createPhraseSet(
 
 /** A priced line with one of these may be money that the client does not owe. */
 export const ADJUSTMENT_WORDS = createWordSet(
-  '<percent> <terms> deposit paid prepaid discount coupon credit refund rebate returned waive',
+  '<terms> deposit paid prepaid discount coupon credit refund rebate returned waive',
 );
 
 /** A priced line with one of these may be about work that is not being billed. */

@@ -65,12 +65,15 @@ export const SIZE_WORDS = createWordSet(`
 export const NUMBER_LABELS = createPhraseSet(
   '#|number|apt|suite|ste|model|cat|schedule|sch|group|series|size|type|grade|merv|po|route|highway|version',
   'code|phone|serial number? is?',
+  'arrived|left|started|finished at',
+  'until|till',
 );
 
 /** Labels that are also things with a price: "in unit 12", but "condenser unit 2800". */
-export const PLACE_LABELS = createWordSet(
-  'unit apartment flat room lot building floor zone level bay phase chapter week day bedroom',
-);
+export const PLACE_LABELS = createWordSet('unit apartment flat room lot building bay');
+
+/** The same, but numbered with one digit: "zone 3", but "bedroom 350". */
+export const SEQUENCE_LABELS = createWordSet('floor zone level phase chapter week day bedroom');
 
 export const STREET_SUFFIXES = createWordSet(`
   street st avenue ave road rd lane ln drive dr court ct boulevard blvd place terrace circle way
@@ -80,6 +83,7 @@ export const STREET_SUFFIXES = createWordSet(`
 export const CREW_NOUNS = createPhraseSet(
   'guys|men|people|workers|movers|techs|technicians|helpers|laborers|labourers|lads|hands',
   'painters|cleaners|plumbers|electricians|carpenters|installers|roofers|landscapers|mechanics',
+  'finishers|framers|masons|welders|tilers|gardeners|apprentices|employees|staff|ladies',
   'man|person crew|team?',
   'crew members?',
   'of us',

@@ -19,10 +19,11 @@ export const WORK_VERBS = createWordSet(`
 
 /** Verbs that can also describe goods: "patch hole" is work, but "patch kit" is not. */
 export const NOUN_VERBS = createWordSet(`
-  backwash balance blow buff caulk coach cut detail drill dust fit float form frame glaze grade
-  grind groom jet level load mop mount pack paint patch photograph plant plow point polish prime
-  program raise sand scan scope seal service set shampoo shoot sister skim snake spray stain stretch
-  stripe test texture till tint touch train treat trench tune vacuum walk wash waterproof work
+  auger backwash balance blow buff caulk coach cut detail drill dust fit float form frame glaze
+  grade grind groom jet level load mop mount pack paint patch photograph plant plow point polish
+  prime program raise sand scan scope seal service set shampoo shoot sister skim snake spray stain
+  stretch stripe test texture till tint touch train treat trench tune vacuum walk wash waterproof
+  work
 `);
 
 /** Goods that are verbs only before a place or a surface: "trim hedges", but "trim plate". */
@@ -70,7 +71,7 @@ export const SERVICE_NOUNS = createWordSet(`
   abatement adjustment alignment assembly assessment assistance blowout brake_job buildout bush_trim
   callback care carpentry changeout check checkup cleanout cleanup clearance coat control diag
   diagnosis diagnostic disassembly electrical emergency estimate exam flush followup haircut
-  handyman haulaway hedge_trim hookup housekeeping janitorial job jump_start laundry lockchange
+  handyman haulaway hedge_trim hookup hour housekeeping janitorial job jump_start laundry lockchange
   lockout lube maintenance makeover manicure masonry massage moveout nail_trim overhaul package
   pickup plumbing project pumpout reassembly recharge recovery removal replacement roughin sealcoat
   search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer treatment

@@ -60,4 +60,12 @@ export class AppDriver {
       .locator('#print-frame')
       .evaluate((frame: HTMLIFrameElement) => ({ fileName: frame.title, html: frame.srcdoc }));
   }
+
+  private setPlan(plan: 'pro' | 'lapsed'): Promise<void> {
+    return this.evaluate((environment, plan) => {
+      if (plan === 'pro') environment.billing.activateSubscription();
+      else environment.billing.expireSubscription();
+      return environment.cacheStoreEntitlement();
+    }, plan);
+  }
 }

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
+import { ContactFields } from '@/components/forms/ContactFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { businessSnapshotSchema, createBusinessSnapshot } from '@/domain/businessProfile';
 import { useProfile } from '@/hooks/useProfile';
@@ -35,36 +36,9 @@ export function ProfileScreen(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('email')}
         />
-        <FormTextField
-          control={control}
-          name="email"
-          label="Email"
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="email"
-          autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('phone')}
-        />
-        <FormTextField
-          control={control}
-          name="phone"
-          label="Phone"
-          inputMode="tel"
-          autoComplete="tel"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('address')}
-        />
-        <FormTextField
-          control={control}
-          name="address"
-          label="Address"
-          multiline
-          autoCapitalize="words"
-          autoComplete="street-address"
-        />
+        <FormProvider {...form}>
+          <ContactFields />
+        </FormProvider>
         <FormTextField
           control={control}
           name="taxId"

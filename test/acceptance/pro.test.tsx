@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import sampleLogo from '@/dev/sampleData/sampleLogo.json';
 import { updateProfile } from '@/db/businessProfile';
+import sampleLogo from '@/dev/sampleData/sampleLogo.json';
 import { createRecordId } from '@/domain/record';
 import { buildLine } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';

@@ -107,9 +107,10 @@ describe('defaults and numbering', () => {
     await fillField('Terms', 'Payment is due within 3 weeks');
 
     expect(screen.getByLabelText('Days to pay')).toHaveDisplayValue('21');
+    expect(screen.getByLabelText('Terms')).toHaveDisplayValue('Payment is due within 3 weeks');
   });
 
-  test('editing the terms after a rejected save shows no mismatch error', async () => {
+  test('terms that state a period clear the error of the days to pay', async () => {
     await renderApp({ route: '/defaults' });
     await fillField('Days to pay', '');
     await pressButton('Save');

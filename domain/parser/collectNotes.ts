@@ -1,5 +1,7 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { Clause } from './lines/clause';
-import { formatSentence, getSource } from './lines/describeClause';
+import { getSource } from './lines/describeClause';
 import type { TokenOf } from './token';
 
 /** Returns the announced notes and the note clauses in spoken order, one sentence a line. */
@@ -12,6 +14,6 @@ export function collectNotes(
   return [...announced, ...noteClauses.map(getSource)]
     .filter(({ text }) => text !== '')
     .sort((left, right) => left.offset - right.offset)
-    .map(({ text }) => formatSentence(text).replace(/[,.]?$/, '.'))
+    .map(({ text }) => upperFirst(text).replace(/[,.]?$/, '.'))
     .join('\n');
 }

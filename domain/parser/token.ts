@@ -85,7 +85,7 @@ export interface Span {
 }
 
 /** `output` holds the already merged tokens that precede `index`. */
-export type SpanReader = (tokens: Tokens, index: number, output: Tokens) => Span | undefined;
+type SpanReader = (tokens: Tokens, index: number, output: Tokens) => Span | undefined;
 
 export function getKey(tokens: Tokens, index: number): string {
   return tokens[index]?.key ?? '';
@@ -149,5 +149,5 @@ function createToken(meaning: Meaning, { offset, hasSpaceBefore }: Token, parts:
 
 /** Gives "Tune-up" the key `tuneup` and "don't" the key `dont`. A lone symbol is its own key. */
 export function createWordKey(text: string): string {
-  return text.toLowerCase().replace(/['’.-]/g, '') || text;
+  return text.toLowerCase().replace(/['’. -]/g, '') || text;
 }

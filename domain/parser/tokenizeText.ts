@@ -9,7 +9,7 @@ import {
   type Tokens,
 } from './token';
 import { TITLES } from './vocabulary/clients';
-import { ABBREVIATIONS, HESITATIONS } from './vocabulary/grammar';
+import { ABBREVIATIONS, ACRONYMS, FIXED_TERMS, HESITATIONS } from './vocabulary/grammar';
 import {
   CURRENCY_NAMES,
   DENOMINATORS,
@@ -96,9 +96,18 @@ function readCompound(tokens: Tokens, index: number): Span | undefined {
   return { end, meaning: { type: 'word' } };
 }
 
-function readQualifier(tokens: Tokens, index: number): Span | undefined {
-  const match = matchPhrase(QUALIFIER_PHRASES, tokens, index);
-  return match && { end: match.end, meaning: { type: 'qualifier' } };
+function readTerm(tokens: Tokens, index: number): Span | undefined {
+  const qualifier = matchPhrase(QUALIFIER_PHRASES, tokens, index);
+  if (qualifier) return { end: qualifier.end, meaning: { type: 'qualifier' } };
+  const term = matchPhrase(FIXED_TERMS, tokens, index);
+  return term && { end: term.end, meaning: { type: 'word' } };
+}
+
+/** Acronyms and models such as "5W-30" keep their capitals. */
+function lowerWord(token: Token): Token {
+  return ACRONYMS.has(token.key) || isNumeral(token)
+    ? token
+    : { ...token, text: token.text.toLowerCase() };
 }
 
 function removeHesitations(tokens: Tokens): Token[] {
@@ -115,9 +124,8 @@ export function tokenizeText(text: string): Token[] {
   const words = mergeSpans(
     lexemes,
     (tokens, index) =>
-      readCompound(tokens, index) ??
-      readAbbreviation(tokens, index) ??
-      readQualifier(tokens, index),
+      readCompound(tokens, index) ?? readAbbreviation(tokens, index) ?? readTerm(tokens, index),
   );
-  return removeHesitations(words);
+  const isUpperCase = text === text.toUpperCase();
+  return removeHesitations(isUpperCase ? words.map(lowerWord) : words);
 }

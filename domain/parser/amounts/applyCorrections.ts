@@ -3,6 +3,7 @@ import {
   type AmountToken,
   getKey,
   isAmount,
+  isBoundary,
   skipWhile,
   type Token,
   type Tokens,
@@ -10,6 +11,7 @@ import {
 import {
   CONNECTIVES,
   CORRECTION_MARKERS,
+  type CorrectionStrength,
   NAMED_CORRECTIONS,
   REJECTED_AMOUNTS,
 } from '@/domain/parser/vocabulary/grammar';
@@ -20,7 +22,7 @@ import { findCorrectedAmount } from './findCorrectedAmount';
 
 interface Cue {
   end: number;
-  isStrong: boolean;
+  strength: CorrectionStrength;
   /** "Scratch that" corrects an amount if one follows directly, and otherwise removes a line. */
   isRemoval: boolean;
 }
@@ -42,15 +44,15 @@ function readCue(tokens: Tokens, index: number): Cue | undefined {
   for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
     const start = skipBreaks(tokens, cue?.end ?? index);
     if (matchPhrase(NAMED_CORRECTIONS, tokens, start)) {
-      return { end: start + 1, isStrong: true, isRemoval: false };
+      return { end: start + 1, strength: 'strong', isRemoval: false };
     }
     const marker = matchPhrase(CORRECTION_MARKERS, tokens, start);
     if (!marker) break;
     const end = skipBreaks(tokens, marker.end);
-    const isBetweenCommas = getKey(tokens, start - 1) === ',' && end > marker.end;
+    const isSetOff = isBoundary(tokens[start - 1]) && end > marker.end;
     cue = {
       end,
-      isStrong: marker.value === 'strong' || markerCount > 0 || isBetweenCommas,
+      strength: markerCount > 0 || isSetOff ? 'strong' : marker.value,
       isRemoval: cue?.isRemoval || matchPhrase(LINE_EDITS, tokens, start) !== undefined,
     };
   }
@@ -102,7 +104,7 @@ function correctAmount(output: Token[], tokens: Tokens, cue: Cue): number | unde
   const earlier = output.slice(-MAX_AMOUNT_DISTANCE);
   const following = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH);
   const match = findCorrectedAmount(earlier, { replacement, subject, following });
-  if (!match) return undefined;
+  if (!match || (cue.strength === 'weak' && match.target !== output.at(-1))) return undefined;
   const { target, isCertain } = match;
   replaceAmount(output, target, isCertain ? replacement : { ...replacement, ambiguity: 'value' });
   return applyRestatement(output, earlier.slice(earlier.indexOf(target) + 1), tokens, index + 1);
@@ -110,7 +112,7 @@ function correctAmount(output: Token[], tokens: Tokens, cue: Cue): number | unde
 
 /** Drops a false start: "the kitchen, sorry, the bathroom faucet", "Friday, no, Monday". */
 function correctWords(output: Token[], tokens: Tokens, cue: Cue): number | undefined {
-  if (!cue.isStrong || cue.isRemoval || !isContent(output.at(-1))) return undefined;
+  if (cue.strength !== 'strong' || cue.isRemoval || !isContent(output.at(-1))) return undefined;
   const earlier = output.slice(-MAX_WORD_DISTANCE);
   const words = earlier.slice(earlier.findLastIndex((token) => token.type !== 'word') + 1);
   const restartIndex = words.findLastIndex(({ key }) => key === getKey(tokens, cue.end));
@@ -127,7 +129,8 @@ export function applyCorrections(tokens: Tokens): Token[] {
     if (index < correctionEnd) return;
     const cue = readCue(tokens, index);
     correctionEnd =
-      (cue && (correctAmount(output, tokens, cue) ?? correctWords(output, tokens, cue))) ??
+      (cue && correctAmount(output, tokens, cue)) ??
+      (cue && token.key !== '.' ? correctWords(output, tokens, cue) : undefined) ??
       skipPhrase(REJECTED_AMOUNTS, tokens, index);
     if (correctionEnd === index) output.push(token);
   });

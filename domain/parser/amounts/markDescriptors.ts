@@ -91,8 +91,9 @@ function readRange(tokens: Tokens, index: number): Span | undefined {
   }
   if (low.type !== 'number' && low.type !== high.type) return undefined;
   const end = index + 3;
-  if (low.value < high.value) return { end, meaning: { ...high, ambiguity: 'value' } };
-  return high.type === 'number' ? { end, meaning: { type: 'descriptor' } } : undefined;
+  const isSize = high.type === 'number' && (low.value >= high.value || high.value > 2 * low.value);
+  if (isSize) return { end, meaning: { type: 'descriptor' } };
+  return low.value < high.value ? { end, meaning: { ...high, ambiguity: 'value' } } : undefined;
 }
 
 /** Marks the numbers that belong to a description, so that no later stage bills them. */

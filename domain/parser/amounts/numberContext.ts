@@ -5,6 +5,7 @@ import {
   isAmount,
   skipWhile,
   type Token,
+  type TokenOf,
   type Tokens,
 } from '@/domain/parser/token';
 import { RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
@@ -39,15 +40,25 @@ export function isLikelyCount({ value }: Amount): boolean {
   return Number.isInteger(value) && value <= MAX_LIKELY_COUNT;
 }
 
-function followsUncountedRate(recent: Tokens): boolean {
-  const rateIndex = recent.findLastIndex((token) => token.type !== 'break' && !isEmptyWord(token));
-  const rate = recent[rateIndex];
-  if (rate?.type !== 'price' || rate.unit !== 'ea') return false;
-  return recent.slice(0, rateIndex).findLast(isAmount)?.type !== 'quantity';
+/** Returns the last amount of `output` if it is a rate that has no quantity before it. */
+export function findUncountedRate(output: Tokens): TokenOf<'price'> | undefined {
+  const [rate, previous] = output
+    .slice(-2 * MAX_ITEM_LENGTH)
+    .filter(isAmount)
+    .reverse();
+  const isCounted = previous?.type === 'quantity' && previous.role !== 'afterRate';
+  return rate?.type === 'price' && rate.unit && !isCounted ? rate : undefined;
+}
+
+function followsUncountedRate(output: Tokens): boolean {
+  const rate = findUncountedRate(output);
+  const isLink = (token: Token): boolean =>
+    token.type === 'break' || isEmptyWord(token) || getVerb(token.key)?.form === 'past';
+  return rate?.unit === 'ea' && output.slice(output.lastIndexOf(rate) + 1).every(isLink);
 }
 
 function describeBefore(output: Tokens): NumberContext['before'] {
-  if (followsUncountedRate(output.slice(-MAX_ITEM_LENGTH))) return 'uncountedRate';
+  if (followsUncountedRate(output)) return 'uncountedRate';
   const previous = output.at(-1);
   if (previous?.type === 'quantity' || previous?.type === 'descriptor') return 'noun';
   if (previous?.type !== 'word' || isFiller(previous)) return 'opening';

@@ -1,3 +1,4 @@
+import type { LineUnit } from '@/domain/lineItem';
 import { matchPhrase, type PhraseMatch, skipPhrase } from '@/domain/parser/phrase';
 import {
   type Amount,

@@ -1,5 +1,6 @@
 import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
 import { getKey, mergeSpans, type Span, type Token, type Tokens } from '@/domain/parser/token';
+import { PREPOSITIONS } from '@/domain/parser/vocabulary/grammar';
 import {
   CENT_NAMES,
   CURRENCY_NAMES,
@@ -41,8 +42,10 @@ function readCents(tokens: Tokens, index: number): PhraseMatch<number> | undefin
   const value = cents.value / 100;
   const next = tokens[centsIndex + 1];
   if (CENT_NAMES.has(next?.key ?? '')) return { value, end: centsIndex + 2 };
-  const isCount = isContent(next) || next?.type === 'number' || RATE_SIGNS.has(next?.key ?? '');
-  return centsIndex === index && cents.value >= 10 && !isCount
+  const nextKey = next?.key ?? '';
+  const startsItem =
+    isContent(next) || next?.type === 'number' || (PREPOSITIONS.has(nextKey) && nextKey !== 'per');
+  return centsIndex === index && cents.value >= 10 && !startsItem
     ? { value, end: index + 1 }
     : undefined;
 }

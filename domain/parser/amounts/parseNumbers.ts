@@ -1,6 +1,13 @@
 import { getDecimalSeparator, parseDecimal } from '@/domain/decimal';
 import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
-import { type Amount, getKey, mergeSpans, type Token, type Tokens } from '@/domain/parser/token';
+import {
+  type Amount,
+  getKey,
+  mergeSpans,
+  skipWhile,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
 import {
   CURRENCY_NAMES,
   FRACTION_JOINERS,
@@ -12,8 +19,9 @@ import {
   ZERO_WORDS,
 } from '@/domain/parser/vocabulary/numbers';
 import { SIZE_WORDS, UNITS } from '@/domain/parser/vocabulary/units';
-import { isPlural } from '@/domain/parser/wordClass';
+import { isContent, isPlural } from '@/domain/parser/wordClass';
 
+import { MAX_ITEM_LENGTH } from './numberContext';
 import { readFraction } from './readFraction';
 
 interface Reading extends Amount {
@@ -119,7 +127,7 @@ function appendScales(tokens: Tokens, head: Reading, maxScale = Infinity): Readi
 function readImpliedNumber(tokens: Tokens, index: number): Reading | undefined {
   const implied = matchPhrase(IMPLIED_NUMBERS, tokens, index);
   if (implied && SCALES.has(getKey(tokens, implied.end))) {
-    return getKey(tokens, implied.end + 1) === 'total' ? undefined : appendScales(tokens, implied);
+    return appendScales(tokens, implied);
   }
   if (implied && implied.value > 1) return implied;
   if (getKey(tokens, index) === 'hundred') return appendScales(tokens, { value: 1, end: index });
@@ -142,10 +150,31 @@ function readNumber(tokens: Tokens, index: number, locale: string): Reading | un
   return (spoken && appendDigitPair(tokens, spoken)) ?? appendScales(tokens, mixed);
 }
 
+/** In "at fifty two gallons of paint at forty", the number's last word counts the next item. */
+function runsIntoCount(tokens: Tokens, index: number, { end, ambiguity }: Reading): boolean {
+  const isPrice = getKey(tokens, index - 1) === 'at' || ambiguity === 'scale';
+  if (!isPrice || end === index + 1 || !readBelowHundred(tokens, end - 1)) return false;
+  const isItemWord = (token: Token, wordIndex: number): boolean =>
+    (isContent(token) || token.key === 'of') &&
+    !readBelowHundred(tokens, wordIndex) &&
+    !/\d/.test(token.key) &&
+    !matchPhrase(CURRENCY_NAMES, tokens, wordIndex);
+  const wordsEnd = skipWhile(tokens, end, isItemWord, MAX_ITEM_LENGTH);
+  return wordsEnd > end && getKey(tokens, wordsEnd) === 'at';
+}
+
+function readSeparateNumber(tokens: Tokens, index: number, locale: string): Reading | undefined {
+  const reading = readNumber(tokens, index, locale);
+  if (!reading || !runsIntoCount(tokens, index, reading)) return reading;
+  const price = readNumber(tokens.slice(index, reading.end - 1), 0, locale);
+  return price && { value: price.value, ambiguity: 'value', end: index + price.end };
+}
+
 /** Merges each written or spoken number into one `number` token. */
 export function parseNumbers(words: Tokens, locale: string): Token[] {
   return mergeSpans(words, (tokens, index) => {
-    const reading = readMeasuredFraction(tokens, index) ?? readNumber(tokens, index, locale);
+    const reading =
+      readMeasuredFraction(tokens, index) ?? readSeparateNumber(tokens, index, locale);
     if (!reading) return undefined;
     const { end, value, ambiguity } = reading;
     return { end, meaning: { type: 'number', value, ambiguity } };

@@ -87,6 +87,9 @@ function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
 function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
   const token = tokens[index];
   if (!canBePrice(token)) return undefined;
+  if (token.type === 'price' && getKey(tokens, index + 1) === 'x') {
+    return { end: index + 1, meaning: { ...token, basis: 'rate' } };
+  }
   const suffix =
     readBasisWord(tokens, index) ?? readPerUnit(tokens, index) ?? readBareUnit(tokens, index);
   if (!suffix) return undefined;

@@ -19,6 +19,7 @@ import { COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
 import { getNounPhrase, isWorkVerb } from '@/domain/parser/wordClass';
 
 import {
+  findUncountedRate,
   getNumberContext,
   isLikelyCount,
   MAX_ITEM_LENGTH,
@@ -45,7 +46,9 @@ function classifyNumber(
 ): Meaning {
   const context = getNumberContext(tokens, index, output);
   const { before, after, nextAmount } = context;
-  const price = { ...number, type: 'price' } as const;
+  // Where the next price has a currency, a number without one may be a room or a model instead.
+  const ambiguity = number.ambiguity ?? (nextAmount === 'price' ? 'value' : undefined);
+  const price = { ...number, type: 'price', ambiguity } as const;
   const count = { ...number, type: 'quantity', unit: 'ea' } as const;
 
   if (before === 'uncountedRate' && nextAmount !== 'rate') return { ...count, role: 'afterRate' };
@@ -58,9 +61,7 @@ function classifyNumber(
       tokens[nextIndex]?.type === 'price' && (isLikelyCount(number) || nextAmount === 'rate');
     return isCount ? count : price;
   }
-  if (!belongsToNoun(number, context)) {
-    return nextAmount === 'price' ? { ...price, ambiguity: 'value' } : price;
-  }
+  if (!belongsToNoun(number, context)) return price;
   if (after === 'plural' || number.value === 1) return count;
   return { ...count, role: DETERMINERS.has(getKey(tokens, index - 1)) ? 'size' : 'possibleSize' };
 }
@@ -126,6 +127,15 @@ function readMisheardCount(tokens: Tokens, index: number, output: Tokens): Span 
   return { end: index + 1, meaning: { type: 'quantity', value, unit: 'ea', ambiguity } };
 }
 
+/** Ties the measure of "60 cents a square foot and we laid 900 square feet" to its rate. */
+function readMeasureAfterRate(tokens: Tokens, index: number, output: Tokens): Span | undefined {
+  const measure = tokens[index];
+  if (measure?.type !== 'quantity' || measure.role) return undefined;
+  if (findUncountedRate(output)?.unit !== measure.unit) return undefined;
+  const hasOwnRate = getNumberContext(tokens, index, output).nextAmount === 'rate';
+  return hasOwnRate ? undefined : { end: index + 1, meaning: { ...measure, role: 'afterRate' } };
+}
+
 /** Decides from its neighbors whether each remaining number is a count or a price. */
 export function resolveNumbers(amounts: Tokens): Token[] {
   return mergeSpans(
@@ -134,6 +144,7 @@ export function resolveNumbers(amounts: Tokens): Token[] {
       readBareNumber(tokens, index, output) ??
       readPrefixedCount(tokens, index, output) ??
       readPrefixedPrice(tokens, index, output) ??
+      readMeasureAfterRate(tokens, index, output) ??
       readMisheardCount(tokens, index, output),
   );
 }

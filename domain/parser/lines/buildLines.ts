@@ -24,7 +24,11 @@ function getDescription(clause: Clause, { token, unit }: BilledQuantity): string
   return (description || 'Labor') + (crew ? ` (crew of ${crew.value})` : '');
 }
 
-function findOmission({ price, tokens }: Clause, description: string): ReviewReason | undefined {
+function findOmission(
+  { price, tokens, content }: Clause,
+  description: string,
+): ReviewReason | undefined {
+  if (!price && content[0]?.key === 'free') return undefined;
   if (!price || price.basis === 'pending' || price.basis === 'repeated') return 'missingPrice';
   if (!description) return 'missingDescription';
   if (tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';

@@ -11,7 +11,14 @@ import {
 import { CONNECTIVES, INTRODUCTORY_WORDS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
 import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
 import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
-import { getSingular, getVerb, isContent, isDuration, isFiller } from '@/domain/parser/wordClass';
+import {
+  getSingular,
+  getVerb,
+  isContent,
+  isDuration,
+  isFiller,
+  isWorkVerb,
+} from '@/domain/parser/wordClass';
 
 import type { Clause, Quantity } from './clause';
 
@@ -34,24 +41,20 @@ export function getSource(clause: Clause): Pick<Token, 'text' | 'offset'> {
   return { text: joinTokens(tokens), offset: tokens[0]?.offset ?? 0 };
 }
 
-/** Capitalizes `text`, and lowers it first if it was typed in capitals. Models keep their case. */
-export function formatSentence(text: string): string {
-  const isUpperCase = text === text.toUpperCase() && /[A-Z]{5}|[A-Z]{4} | [A-Z]{4}/.test(text);
-  const lowerWords = (): string => text.replace(/\b[A-Z']{2,}\b/g, (word) => word.toLowerCase());
-  return upperFirst(isUpperCase ? lowerWords() : text);
-}
-
 /** Returns the noun that a count has in place of a unit: "shingles 66 bundles", "mowing, 4 visits". */
 function findUnitNoun({ tokens, content }: Clause, count: Quantity | undefined): Token | undefined {
-  const countIndex = count?.unit === 'ea' ? tokens.indexOf(count) : -1;
-  const noun = tokens[countIndex + 1];
-  if (countIndex < 0 || !noun || noun !== content.at(-1) || content.length === 1) return undefined;
-  const previous = tokens[countIndex - 1];
-  if (getVerb(previous?.key ?? '') && !CONTAINERS.has(getSingular(noun.key))) return undefined;
-  const isDetached = isBoundary(previous) || previous?.type === 'price';
-  return isDetached || [CONTAINERS, BILLING_NOUNS].some((nouns) => nouns.has(getSingular(noun.key)))
-    ? noun
-    : undefined;
+  if (count?.unit !== 'ea' || content.length < 2) return undefined;
+  const countIndex = tokens.indexOf(count);
+  const [previous, noun] = [tokens[countIndex - 1], tokens[countIndex + 1]];
+  if (!previous || !noun || noun !== content.at(-1)) return undefined;
+  const isUnit =
+    previous.type !== 'word' ||
+    CONTAINERS.has(getSingular(noun.key)) ||
+    (BILLING_NOUNS.has(getSingular(noun.key)) &&
+      isContent(previous) &&
+      !getVerb(previous.key) &&
+      !isWorkVerb(previous.key));
+  return isUnit ? noun : undefined;
 }
 
 /** Splits `tokens` where a price, a duration or a sentence break interrupts the description. */
@@ -88,6 +91,6 @@ export function describeClause(clause: Clause, billed: Quantity | undefined): st
     .filter((phrase) => phrase.some((token) => isContent(token) || isAmount(token)))
     .map((phrase) => joinTokens(trimTokens(phrase, isFiller)));
   const specific = phrases.filter((phrase) => !PLAIN_LABOR_NOUNS.has(phrase.toLowerCase()));
-  const description = formatSentence((specific.length > 0 ? specific : phrases).join(', '));
+  const description = upperFirst((specific.length > 0 ? specific : phrases).join(', '));
   return unitNoun ? `${description} (per ${getSingular(unitNoun.key)})` : description;
 }

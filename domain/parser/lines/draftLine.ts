@@ -1,9 +1,10 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { Token } from '@/domain/parser/token';
 import type { ParsedLine } from '@/domain/parser/types';
 import type { ReviewReason } from '@/domain/reviewReason';
 
 import type { Clause } from './clause';
-import { formatSentence } from './describeClause';
 
 /** A line while later stages can still price, edit or remove it. */
 export interface DraftLine extends Omit<ParsedLine, 'needsReview'> {
@@ -20,7 +21,7 @@ export function createReviewLine(
 ): DraftLine {
   return {
     kind: 'other',
-    description: formatSentence(text),
+    description: upperFirst(text),
     quantity: 1,
     unit: 'ea',
     rateMinor: 0,

@@ -11,7 +11,7 @@ function hasGeneralRate({ clause }: DraftLine): boolean {
 
 function fillFromSavedItems(line: DraftLine, savedLineItems: readonly SavedLineItem[]): DraftLine {
   const saved = findSavedItem(line, savedLineItems);
-  if (!saved) return line.clause?.quantities.length ? line : { ...line, kind: 'other' };
+  if (!saved) return line.quantity === 1 && line.unit === 'ea' ? { ...line, kind: 'other' } : line;
   const { kind, unit, rateMinor, taxable } = saved;
   return { ...line, kind, unit, rateMinor, taxable, reviewReason: 'savedPrice' };
 }

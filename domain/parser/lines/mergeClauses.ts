@@ -58,14 +58,13 @@ function continuesNote(clause: Clause, next: Clause): boolean {
 /** "$60 an hour, and it was 3 hours", "$45 each, and there are 12", "$89, waived". */
 function completesPrice(clause: Clause, next: Clause): boolean {
   if (next.price) return next.price.value === 0 && !isDescribed(next) && !hasQuantity(next);
+  if (isGeneralRate(clause) && isDescribed(next)) return false;
   if (next.quantities[0]?.role === 'afterRate') return true;
   if (hasQuantity(clause)) return next.quantities[0]?.role === 'perItem' && !isDescribed(next);
   if (!hasQuantity(next)) return false;
   const unit = clause.price?.unit;
   if (!unit) return !isDescribed(next) && (!hasDuration(next) || isWork(clause));
-  return (
-    TIME_UNITS.has(unit) === hasDuration(next) && !(isGeneralRate(clause) && isDescribed(next))
-  );
+  return TIME_UNITS.has(unit) === hasDuration(next);
 }
 
 /** "3 hours, $85 an hour", "2 hours patching and painting at $50". */

@@ -2,7 +2,7 @@ import type { LineUnit } from '@/domain/lineItem';
 import { getKey } from '@/domain/parser/token';
 import { DETERMINERS } from '@/domain/parser/vocabulary/grammar';
 import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
-import { isDuration, isPlural } from '@/domain/parser/wordClass';
+import { isContent, isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
 import type { Clause, Quantity } from './clause';
@@ -90,8 +90,12 @@ export function selectQuantity(clause: Clause): BilledQuantity {
     return { value: 1, unit: 'ea', reviewReason: 'ambiguousNumber' };
   }
 
-  const { value, unit } = token;
-  const billed = { value, unit, token, reviewReason: findDoubt(token, clause) };
+  // A count of no noun is in the rate's unit: "3 @ $85/hr".
+  const isBareCount =
+    token.unit === 'ea' && !isContent(tokens[tokens.indexOf(token) + 1]) && token.role !== 'crew';
+  const { value } = token;
+  const unit = isBareCount ? (price?.unit ?? 'ea') : token.unit;
+  const billed = { value, unit, token, reviewReason: findDoubt({ ...token, unit }, clause) };
   const crew = quantities.find(({ role }) => role === 'crew');
   // "4 visits, 2 hours each" and "3 rooms x 2 hours" state a product.
   const isFactor = token.role === 'perItem' || getKey(tokens, tokens.indexOf(token) - 1) === 'x';

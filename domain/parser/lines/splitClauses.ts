@@ -41,7 +41,7 @@ function startsItem(run: Tokens, index: number): boolean {
   const isOpener =
     token.type === 'quantity' ||
     DETERMINERS.has(token.key) ||
-    isWorkVerb(token.key) ||
+    (isWorkVerb(token.key) && run[index + 1]?.type !== 'price') ||
     getNounClass(token.key) === 'generic';
   return followsNoun && isOpener;
 }
@@ -59,11 +59,16 @@ function findPrice(run: Tokens, start: number): number {
   return skipWhile(run, start, (token) => token.type !== 'price');
 }
 
-/** Ends the count of the previous item: "$89 each and we put in 14 | labor was $700". */
-function findTrailingCountEnd(run: Tokens, start: number): number | undefined {
-  const index = skipWhile(run, start, isEmptyWord);
-  const token = run[index];
-  return token?.type === 'quantity' && token.role === 'afterRate' ? index + 1 : undefined;
+/** Ends the quantity of the previous item's rate: "we put in 14 | labor was $700". */
+function findLateQuantityEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
+  const end = skipWhile(run, start, (token) => token.type !== 'quantity', priceIndex - start) + 1;
+  const quantity = run[end - 1];
+  if (quantity?.type !== 'quantity' || quantity.role !== 'afterRate') return undefined;
+  // "11 hours on the sunroom | paint was $126" goes on to describe the work.
+  const nextKey = getKey(run, end);
+  const isDescribed =
+    getVerb(nextKey)?.form === 'gerund' || (PREPOSITIONS.has(nextKey) && nextKey !== 'of');
+  return isDescribed ? (findItemStart(run, end, priceIndex) ?? priceIndex - 1) : end;
 }
 
 /** Ends a note before the next item: "customer supplied the faucet | installed it for $120". */
@@ -132,7 +137,7 @@ function splitRun(run: Tokens): Token[][] {
     const end =
       priceIndex === run.length
         ? run.length
-        : (findTrailingCountEnd(run, start) ??
+        : (findLateQuantityEnd(run, start, priceIndex) ??
           findNoteEnd(run, start, priceIndex) ??
           findUnpricedMeasureEnd(run, start, priceIndex) ??
           findPricedItemEnd(run, start, priceIndex));

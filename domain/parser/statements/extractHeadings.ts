@@ -13,11 +13,10 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
-import type { ParserContext } from '@/domain/parser/types';
 import { type Heading, HEADINGS, NAME_JOINERS } from '@/domain/parser/vocabulary/clients';
 
-import { findLikelyNameEnd, findPossibleNameEnd, type NameContext } from './findNameEnd';
-import { findSavedClient } from './savedClients';
+import { findLikelyNameEnd, findPossibleNameEnd } from './findNameEnd';
+import { type Clients, findSavedClient } from './savedClients';
 import { createStatementSpan } from './statementSpan';
 
 interface ClientMatch {
@@ -25,36 +24,32 @@ interface ClientMatch {
   end: number;
 }
 
-/** Capitalizes a name that was written all in one case. */
 function formatName(name: string): string {
-  const isAcronym = /^[A-Z]{2,4}$/.test(name);
-  if (isAcronym || (name !== name.toLowerCase() && name !== name.toUpperCase())) return name;
-  return name
-    .toLowerCase()
-    .replace(/[^ -]+/g, (word) => (NAME_JOINERS.has(word) ? word : upperFirst(word)));
+  if (name !== name.toLowerCase()) return upperFirst(name);
+  return name.replace(/[^ -]+/g, (word) => (NAME_JOINERS.has(word) ? word : upperFirst(word)));
 }
 
 function readClient(
   tokens: Tokens,
   index: number,
   likelihood: Heading['name'],
-  context: NameContext,
+  clients: Clients,
 ): ClientMatch | undefined {
   const start = getKey(tokens, index) === 'the' ? index + 1 : index;
   const findEnd = likelihood === 'likely' ? findLikelyNameEnd : findPossibleNameEnd;
-  const end = findEnd(tokens, start, context);
+  const end = findEnd(tokens, start, clients);
   const name = joinTokens(tokens.slice(index, end));
   if (end === start || name.length > MAX_SHORT_TEXT_LENGTH) return undefined;
-  const client = findSavedClient(name, context.clients);
+  const client = findSavedClient(name, clients);
   const fields = client
     ? { clientName: client.name, clientId: client.id }
-    : { clientName: upperFirst(formatName(name)) };
+    : { clientName: formatName(name) };
   return { fields, end };
 }
 
 /** Reads a name that opens the text without a cue, unless it has a price like an item. */
-function readOpeningName(tokens: Tokens, context: NameContext): Span | undefined {
-  const client = readClient(tokens, 0, 'possible', context);
+function readOpeningName(tokens: Tokens, clients: Clients): Span | undefined {
+  const client = readClient(tokens, 0, 'possible', clients);
   if (!client) return undefined;
   const next = tokens[skipWhile(tokens, client.end, ({ key }) => key === ',', 1)];
   if (isAmount(next) && !client.fields.clientId) return undefined;
@@ -63,7 +58,7 @@ function readOpeningName(tokens: Tokens, context: NameContext): Span | undefined
 
 function mergeHeadings(
   words: Tokens,
-  context: NameContext,
+  clients: Clients,
   isAccepted: (heading: Heading) => boolean,
 ): Token[] {
   let hasClient = words.some((token) => token.type === 'statement' && token.fields?.clientName);
@@ -74,7 +69,7 @@ function mergeHeadings(
     const { type, name } = match.value;
     if (!name) ignoredEnd = match.end;
     if (!name || !isAccepted(match.value)) return undefined;
-    const client = hasClient ? undefined : readClient(tokens, match.end, name, context);
+    const client = hasClient ? undefined : readClient(tokens, match.end, name, clients);
     if (!client && !type) return undefined;
     hasClient ||= client !== undefined;
     const fields = { ...client?.fields, ...(type && { type }) };
@@ -83,14 +78,12 @@ function mergeHeadings(
 }
 
 /** Merges the phrases that name the document type or the client into statements. */
-export function extractHeadings(words: Tokens, clients: ParserContext['clients']): Token[] {
-  const hasMixedCase = words.some(({ type, text }) => type === 'word' && /^[a-z]/.test(text));
-  const context = { clients, hasMixedCase };
+export function extractHeadings(words: Tokens, clients: Clients): Token[] {
   // A client after "invoice" wins over an earlier name after a mere "for".
-  const explicit = mergeHeadings(words, context, ({ type, name }) => !!type || name === 'likely');
-  const tokens = mergeHeadings(explicit, context, () => true);
+  const explicit = mergeHeadings(words, clients, ({ type, name }) => !!type || name === 'likely');
+  const tokens = mergeHeadings(explicit, clients, () => true);
   if (tokens.some((token) => token.type === 'statement' && token.fields?.clientName)) return tokens;
   return mergeSpans(tokens, (_, index) =>
-    index === 0 ? readOpeningName(tokens, context) : undefined,
+    index === 0 ? readOpeningName(tokens, clients) : undefined,
   );
 }

@@ -7,7 +7,6 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
-import type { ParserContext } from '@/domain/parser/types';
 import {
   BRANDS,
   BUSINESS_SUFFIXES,
@@ -25,13 +24,7 @@ import {
   isWorkVerb,
 } from '@/domain/parser/wordClass';
 
-import { isSavedClientName } from './savedClients';
-
-export interface NameContext {
-  clients: ParserContext['clients'];
-  /** False if the text is all in one case, so that capital letters do not mark a name. */
-  hasMixedCase: boolean;
-}
+import { type Clients, isSavedClientName } from './savedClients';
 
 const MAX_NAME_LENGTH = 8;
 const PERSONAL_NAME_LENGTH = 2;
@@ -53,7 +46,7 @@ function takeNameWords(
   return words.slice(0, words.findLastIndex(isNameWord) + 1);
 }
 
-function countSavedNameWords(tokens: Tokens, start: number, { clients }: NameContext): number {
+function countSavedNameWords(tokens: Tokens, start: number, clients: Clients): number {
   if (clients.length === 0) return 0;
   const isPart = ({ type, key }: Token): boolean => type !== 'price' && key !== '.';
   const words = tokens.slice(start, skipWhile(tokens, start, isPart, MAX_NAME_LENGTH));
@@ -110,9 +103,9 @@ function countUncasedWords(tokens: Tokens, start: number): number {
 }
 
 /** Returns the end of the name after a cue such as "invoice", or `start` if there is none. */
-export function findLikelyNameEnd(tokens: Tokens, start: number, context: NameContext): number {
-  const savedCount = countSavedNameWords(tokens, start, context);
-  if (context.hasMixedCase && isCapitalized(tokens[start])) {
+export function findLikelyNameEnd(tokens: Tokens, start: number, clients: Clients): number {
+  const savedCount = countSavedNameWords(tokens, start, clients);
+  if (isCapitalized(tokens[start])) {
     const count = Math.max(savedCount, countCapitalizedWords(tokens, start));
     return count > 0 ? skipPhrase(NAME_ENDINGS, tokens, start + count) : start;
   }
@@ -124,16 +117,21 @@ export function findLikelyNameEnd(tokens: Tokens, start: number, context: NameCo
   return getKey(tokens, start - 1) === 'the' && !isGroup ? start : end;
 }
 
+/** One capitalized word is a client in "for Dana" and "the Lees", but not in "$8 for Teflon". */
+function canBeOneWordName(tokens: Tokens, index: number): boolean {
+  const previousKey = getKey(tokens, index - 1);
+  if (previousKey === 'the') return isPlural(getKey(tokens, index));
+  const isAcronym = !/[a-z]/.test(tokens[index]?.text ?? '');
+  return previousKey === 'for' && !isAmount(tokens[index - 2]) && !isAcronym;
+}
+
 /** Like `findLikelyNameEnd`, for a position where only a title, capitals or a saved name count. */
-export function findPossibleNameEnd(tokens: Tokens, start: number, context: NameContext): number {
+export function findPossibleNameEnd(tokens: Tokens, start: number, clients: Clients): number {
   const key = getKey(tokens, start);
-  const isMarked = context.hasMixedCase && isCapitalized(tokens[start]) && !BRANDS.has(key);
-  if (TITLES.has(key)) return findLikelyNameEnd(tokens, start, context);
-  const capitalizedCount = isMarked ? countCapitalizedWords(tokens, start) : 0;
-  const minCount =
-    getKey(tokens, start - 1) === 'for' || (getKey(tokens, start - 1) === 'the' && isPlural(key))
-      ? 1
-      : PERSONAL_NAME_LENGTH;
-  const savedCount = countSavedNameWords(tokens, start, context);
-  return start + Math.max(savedCount, capitalizedCount >= minCount ? capitalizedCount : 0);
+  const capitalizedCount = BRANDS.has(key) ? 0 : countCapitalizedWords(tokens, start);
+  const isName =
+    TITLES.has(key) ||
+    capitalizedCount >= (canBeOneWordName(tokens, start) ? 1 : PERSONAL_NAME_LENGTH) ||
+    countSavedNameWords(tokens, start, clients) > 0;
+  return isName ? findLikelyNameEnd(tokens, start, clients) : start;
 }

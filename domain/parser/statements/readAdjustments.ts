@@ -72,7 +72,9 @@ export function readPayment(
   if (!match) return undefined;
   const { amount } = match;
   if (match.value === 'cost') {
-    return amount && { end: match.end, meaning: { ...amount, type: 'price' } };
+    return (
+      amount && { end: tokens.indexOf(amount, index) + 1, meaning: { ...amount, type: 'price' } }
+    );
   }
   const amountPaidMinor = match.value === 'received' ? getMinorUnits(amount, currency) : undefined;
   const end = skipRemark(tokens, match.end, PAYMENT_REMARKS);

@@ -3,7 +3,7 @@ import type { ParserContext } from '@/domain/parser/types';
 import { TITLES } from '@/domain/parser/vocabulary/clients';
 import { normalizeSearchText } from '@/domain/searchText';
 
-type Clients = ParserContext['clients'];
+export type Clients = ParserContext['clients'];
 type Client = Clients[number];
 
 interface ClientIndex {

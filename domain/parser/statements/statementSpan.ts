@@ -1,4 +1,5 @@
 // Where a statement starts and ends in text that may have no punctuation.
+import { getNumberContext, isLikelyCount } from '@/domain/parser/amounts/numberContext';
 import { matchPhrase, type PhraseMatch, type PhraseTable } from '@/domain/parser/phrase';
 import {
   type AmountToken,
@@ -30,8 +31,8 @@ export function isAtItemStart(output: Tokens): boolean {
 }
 
 /**
- * Matches a phrase and finds its amount. A leading amount that prices the words before it starts no
- * statement ("parts $45 discount $20"), except that "off" always claims its amount.
+ * Matches a phrase and finds its amount. There is no match if that amount is an item's own price
+ * ("parts $45 discount $20") or count ("took off 2 doors").
  */
 export function matchStatement<Value>(
   table: PhraseTable<Value>,
@@ -43,7 +44,12 @@ export function matchStatement<Value>(
   if (!match) return undefined;
   const isItemPrice =
     canBePrice(tokens[index]) && getKey(tokens, index + 1) !== 'off' && !isAtItemStart(output);
-  return isItemPrice
+  const last = tokens[match.end - 1];
+  const isItemCount =
+    last?.type === 'number' &&
+    isLikelyCount(last) &&
+    getNumberContext(tokens, match.end - 1, output).after === 'plural';
+  return isItemPrice || isItemCount
     ? undefined
     : { ...match, amount: tokens.slice(index, match.end).find(isAmount) };
 }

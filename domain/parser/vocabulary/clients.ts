@@ -9,7 +9,7 @@ export interface Heading {
 
 const CREATE =
   'create|make|start|write|draft|prepare|generate|send|give|want|put? up|together? me|this|it|that? a|an|the? new|quick?';
-const INVOICE = `${CREATE} invoice|bill`;
+const INVOICE = `${CREATE} invoice|inv|bill`;
 const ESTIMATE = `${CREATE} estimate|quote|quotation|bid|proposal|quoting`;
 const RECIPIENT = 'is|it|this|that|goes? out? for|to? ,?';
 

@@ -11,27 +11,28 @@ export const GENERIC_GOODS = createWordSet(
 export const BULK_GOODS = createWordSet(`
   410a acid adhesive antifreeze asphalt backing bedding bleach cable casing cat5 cat6 caulk caulking
   cement chlorine cladding cleaner coating compost compound concrete conduit coolant coping copper
-  decking degreaser detergent dirt disinfectant drip_edge ducting dye edging enamel epoxy fabric
-  felt fencing fertilizer filler flashing floor_finish fluid foam freon fuel gas glue granite gravel
-  grout hardwood herbicide insulation killer lacquer laminate lime lining loam lubricant lumber
-  marble mastic matting melt membrane mix molding mortar moulding mud mulch netting oil oxide
-  padding paint paneling paper paste pesticide pex pipe piping planking plaster plastic plywood
-  polyurethane porcelain powder primer putty pvc quartz r134a r22 r410a rebar refrigerant remover
-  resin rock romex salt sand sanded_grout sealant sealer seed sheathing sheeting sheetrock shelving
-  silicone skirting slurry soap sod soil solder solution spackle spray stabilizer stain stone
-  stone_dust straw tape thinner thinset topsoil treated_lumber tubing turf underlayment varnish
-  vinyl wainscoting water wax weather_stripping weatherstripping wire wood wrap
+  crusher_run decking degreaser detergent dirt disinfectant drip_edge ducting dye edging emulsion
+  enamel epoxy fabric felt fencing fertilizer filler flashing floor_finish fluid foam freon fuel gas
+  glue granite gravel grout hardwood herbicide insulation killer lacquer laminate lime lining loam
+  lotion lubricant lumber marble mastic matting melt membrane mix molding mortar moulding mud mulch
+  netting oil oxide padding paint paneling paper paste pesticide pex pipe piping planking plaster
+  plastic plywood polyurethane porcelain powder primed_mdf primed_pine primed_trim primer putty pvc
+  quartz r134a r22 r410a rebar refrigerant remover resin rock romex salt sand sanded_grout sealant
+  sealer seed sheathing sheeting sheetrock shelving silicone skirting slurry soap sod soil solder
+  solution spackle spray stabilizer stain stone stone_dust straw tape thinner thinset topsoil
+  treated_lumber treated_wood tubing turf underlayment varnish vinyl wainscoting water wax
+  weather_stripping weatherstripping wire wood wrap
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
 export const SUPPLIES = createWordSet(`
-  adapter album anchor bag bait bead bearing blade blanket bolt book boot box bracket brush bushing
-  cabinet_pull cap clamp clip cloth connector cord coupling cover cylinder disc drawer_pull elbow
-  fastener filter fitting flange flapper fob fuse gasket grille hanger hose install_kit joist
-  junction kit latch liner nail nozzle nut oring pad paver picket plate plug print pull_chain rafter
-  rebuild_kit register relay remote repair_kit ring roller sanding_screen sandpaper screw section
-  shim spacer sponge spout sprayer spring stake station stopper strap string textbook tie trap tray
-  valve vent wiper workbook
+  adapter album anchor bag bait bead bearing bit blade blanket bolt book boot box bracket brush
+  bushing cabinet_pull cap clamp clip cloth connector cord coupling cover cushion cylinder disc
+  downspout drawer_pull elbow fastener filter fitting flange flapper fob fuse gasket grille hanger
+  head hose install_kit joist junction kit latch liner nail nozzle nut oring pad pan paver picket
+  plate plug pole print pull_chain rafter rebuild_kit register relay remote repair_kit ring roller
+  sanding_screen sandpaper screw section shim spacer sponge spout sprayer spring stake station
+  stopper strap string textbook tie trap tray treated_post valve vent wiper workbook
 `);
 
 /** Bought by the piece, so "50 gal heater" is a size. */

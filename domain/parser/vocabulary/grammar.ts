@@ -44,10 +44,10 @@ export const INTRODUCTORY_WORDS = createWordSet(`
 /** Describe nothing alone, but are kept beside other words: "I charge", but "trip charge". */
 export const LIGHT_WORDS = createWordSet(`
   agreed altogether amount balance bill brings charge delivered done drove due each everything extra
-  finally finished gave gets give giving grand guess if installed item job last make makes more next
-  no normal offer offered one ones out owe owed owes price promised put ran rate regular right run
-  runs should standard subtotal thing think threw throw together told up usual wait want wants well
-  went worked
+  finally finished gave gets give giving grandtotal guess if installed item job last make makes more
+  next no normal offer offered one ones out owe owed owes price promised put ran rate regular right
+  run runs should standard subtotal thing think threw throw together told up usual wait want wants
+  well went worked
 `);
 
 /** Start a remark about the preceding item: "$250 including parts". */
@@ -66,15 +66,39 @@ export const HESITATIONS = createPhraseSet(
   'or so',
 );
 
+/** Read as one word, because a part of each would otherwise be a number, a unit or a cue. */
+export const FIXED_TERMS = createPhraseSet(
+  'grand total|piano|pianos|opening',
+  'credit card|cards',
+  'tax free|return|returns|prep|preparation|filing',
+  'yard cleanup|clean|work|waste|debris|sign',
+  'meter base|socket|box',
+  'foot valve',
+  'flat tire|white|roof|paint|pack',
+  'off white|site',
+  'bird|safety|pool net',
+  'feel free',
+  'not included',
+);
+
+/** Stay in capitals when text that was typed all in capitals is lowered. */
+export const ACRONYMS = createWordSet('ac afci emt gfci gfi hoa hvac led llc osb pex pvc seo tv');
+
 /** A period after one of these ends a sentence only before a capital letter. */
 export const ABBREVIATIONS = createWordSet(`
   sq cu lin ft yd yds hr hrs min mins gal lb lbs oz qt qts ea pcs in mi approx incl qty no apt ste
   ave rd blvd inc co corp ltd bros jr sr jan feb mar apr aug sept oct nov dec
 `);
 
-/** `weak` markers also occur outside corrections: "wait 24 hours", "it actually took longer". */
-export const CORRECTION_MARKERS = createPhraseTable<'weak' | 'strong'>([
-  ['weak', 'no|nope|wait|actually|sorry', 'hold|hang on', 'call it|that'],
+export type CorrectionStrength = 'weak' | 'medium' | 'strong';
+
+/**
+ * Alone, a `weak` marker corrects only the amount directly before it ("wait 24 hours" is an
+ * instruction), and a `medium` one any amount. A `strong` one also corrects words.
+ */
+export const CORRECTION_MARKERS = createPhraseTable<CorrectionStrength>([
+  ['weak', 'no|nope|wait', 'hold|hang on', 'call it|that'],
+  ['medium', 'actually|sorry', 'oh wait|no'],
   [
     'strong',
     'oops|correction',

@@ -19,7 +19,11 @@ export const PRICE_PREFIXES = createPhraseTable<PriceTerms>([
     'totaling|totalling',
     'call it',
   ],
-  [{}, `is|was|are|were|cost|costs|runs|ran|charged|thats me|us|him|her|them? ${ABOUT}`],
+  [
+    {},
+    'i|we charge|bill',
+    `is|was|are|were|cost|costs|runs|ran|charged|thats me|us|him|her|them? ${ABOUT}`,
+  ],
 ]);
 
 /** After a number, these make it a price. A unit ("an hour", "/ft") is read from `UNITS`. */
@@ -65,6 +69,7 @@ export const PRICE_SUBSTITUTES = createPhraseTable<PriceTerms['basis']>([
     'at? no extra|additional? charge|cost',
     'n / c',
     'nc|foc|waived|complimentary|comped|gratis|freebie',
+    'waived with the? repair|service',
     'for free',
     'free of charge',
     'is|was|its|thats|ones free',
@@ -80,6 +85,7 @@ export const PRICE_SUBSTITUTES = createPhraseTable<PriceTerms['basis']>([
     'no price|cost yet',
     'dont|not have|know|sure of|on|about? a|the price|cost|number',
     'havent|not priced',
+    'get|give|send you|him|her|them? a|the price',
     'price|cost? depends on *? *? *?',
     'will|ill|to price|quote it|that later|separately',
     'need|have to get|check|look up? a|the price',
@@ -99,5 +105,5 @@ export const TOTAL_WORDS = createWordSet(
 export const QUALIFIER_PHRASES = createPhraseSet(
   'parts|materials|material and|&|+|/ labor|labour included?',
   'labor|labour|time and|&|+|/ parts|materials|material included?',
-  'parts|materials|supplies|labor|labour|paint|tax|vat is|are? included',
+  'parts|materials|supplies|labor|labour|paint|tax|vat|all|everything is|are? included',
 );

@@ -11,7 +11,7 @@ import type { LineEdit } from '@/domain/parser/token';
 const MONEY = '<price>|<number>';
 const AMOUNT = '<price>|<number>|<percent>';
 const IS = ',|is|was|of|at|@|=|for?';
-const PAYER = 'customer|client|homeowner|owner|tenant? has|have? already?';
+const PAYER = 'he|she|they|customer|client|homeowner|owner|tenant? has|have? already?';
 
 const TAX = 'tax|taxes|tacks|vat|gst|hst|pst';
 const SALES_TAX = `sales|state|local? ${TAX}`;
@@ -28,7 +28,7 @@ export const LINE_EDITS = createPhraseTable<LineEdit['action']>([
     'exemptFromTax',
     `no|without|zero ${SALES_TAX}`,
     `dont|not charge|add? ${SALES_TAX}`,
-    `${PAYER} is|are|theyre? ${TAX} free|exempt`,
+    `${PAYER} is|are|theyre? ${TAX} exempt`,
     'is|are? not|non|isnt|arent taxable|taxed',
     'is|are? nontaxable|untaxed|taxfree|taxexempt|exempt',
   ],
@@ -64,12 +64,12 @@ const DISCOUNT_REASONS = createWordSet(`
 const REASON = joinAlternatives(DISCOUNT_REASONS);
 
 export const DISCOUNTS = createPhraseSet(
-  `give|gave|knock|knocked|taking? him|her|them? ${AMOUNT} off`,
+  `knock|knocked|taking? ${AMOUNT} off`,
   `take|took|knock|knocked|shave off ${AMOUNT}`,
   `minus|less|subtract|deduct a|the? ${AMOUNT} ${DISCOUNT}?`,
   `${REASON}? and? ${REASON}? ${REASON}? ${DISCOUNT} ${IS} -? ${AMOUNT} off?`,
-  `apply|gave? him|her|them? a? ${DISCOUNT}|discounted it|him|her|them? by|of? ${AMOUNT} off?`,
-  `apply|gave? him|her|them? a? ${AMOUNT} *? *? *? ${DISCOUNT}`,
+  `apply? a? ${DISCOUNT}|discounted it|him|her|them? by|of? ${AMOUNT} off?`,
+  `apply? a? ${AMOUNT} *? *? *? ${DISCOUNT}`,
   'disc ,? <percent>',
 );
 
@@ -91,7 +91,7 @@ const METHOD = 'cash|check|cheque|card|venmo|zelle|paypal|transfer';
 
 /** `cost` is what the speaker paid for an item, which is an ordinary price. */
 export const PAYMENTS = createPhraseTable<'received' | 'unclear' | 'cost'>([
-  ['cost', `i|we paid ${MONEY}`],
+  ['cost', `i|we paid ${MONEY}`, `paid ${MONEY} for|at`],
   [
     'received',
     `${PAYER} amount? ${PAID} me|us? already|upfront|${METHOD}? ,? a|the? ${AMOUNT} down? ${DEPOSIT}?`,
@@ -141,7 +141,7 @@ export const PAYMENT_TERMS = createPhraseSet(
   'deposit is? due',
   `${MONEY} ${PENALTY} fee|charge after|if|applies|will|per|on|for`,
   `${PENALTY} fee|charge ${IS} ${MONEY} after|if|applies|will`,
-  '<percent>|<price> off|discount if|when',
+  '<percent>|<price> off|discount if|when|next|your',
   'next * *? is? due',
 );
 
@@ -162,7 +162,7 @@ export const NOTE_CUES = createPhraseSet(
   'late fee|fees|payment|payments',
   'good for <quantity>',
   'do|does not',
-  'not included',
+  'notincluded|feelfree|creditcard|creditcards',
   'let it|the|me|us',
   'wait <quantity>',
   'call|text me|us|before|ahead|with',
@@ -176,6 +176,13 @@ export const NOTE_CUES = createPhraseSet(
   'make sure',
   'customer|client|homeowner|owner|tenant to|wants|asked|declined|supplies|is|was|has',
   'price includes',
+  'every|least <quantity>|<descriptor>|day|week|month|year',
+  'twice a|per',
+  'no * for <quantity>',
+  'dry|cure|set|sit for|overnight',
+  'is|are|looks|seems good|fine|low|old|worn|extra|under|not|working|running|leaking|failing',
+  '<descriptor> old',
+  'work|job starts|begins',
 );
 
 /** A priced line with one of these may be money that the client does not owe. */

@@ -57,13 +57,14 @@ export const BILLING_NOUNS = createWordSet(`
 /** A number before one of these is never a quantity or a price. */
 export const SIZE_WORDS = createWordSet(`
   " ah am amp amps awg btu cc cfm cm coat coats degree degrees ga gang gauge gb gpf gpm grit horse
-  horsepower hp inch inches kva kw mfd microfarad mil millimeter ml mm oclock ounce oz phase ply pm
-  pole port prong psi seer speed stage storey story tb volt volts watt watts way year years yr ° ”
+  horsepower hp inch inches kilowatt kva kw mfd microfarad mil millimeter ml mm oclock ounce oz
+  phase ply pm pole port prong psi seer speed stage storey story tb volt volts watt watts way year
+  years yr ° ”
 `);
 
 /** A number after one of these names something: "Cat 6", "suite 200". */
 export const NUMBER_LABELS = createPhraseSet(
-  '#|number|apt|suite|ste|model|cat|schedule|sch|group|series|size|type|grade|merv|po|route|highway|version',
+  '#|number|rm|bldg|apt|suite|ste|model|cat|schedule|sch|group|series|size|type|grade|merv|po|route|highway|version',
   'code|phone|serial number? is?',
   'arrived|left|started|finished at',
   'until|till',

@@ -55,8 +55,9 @@ export const LABOR_NOUNS = createWordSet(
 
 /** Make a line a service even when it is billed by time. */
 export const RENTAL_NOUNS = createWordSet(`
-  rental rent rented hire storage dumpster skip excavator backhoe bobcat steer trencher chipper
-  compactor scaffold scaffolding crane lift trailer truck van
+  backhoe bobcat chipper compactor crane dehumidifier digger dumpster excavator hire jackhammer lift
+  loader machine rent rental rented sander scaffold scaffolding skip sprayer steer storage tiller
+  trailer trencher truck van
 `);
 
 /** Charges beside the work itself. */
@@ -75,7 +76,8 @@ export const SERVICE_NOUNS = createWordSet(`
   lockout lube maintenance makeover manicure masonry massage moveout nail_trim overhaul package
   pickup plumbing project pumpout reassembly recharge recovery removal replacement roughin sealcoat
   search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer treatment
-  tree_trim tuneup turnover visit walkthrough warranty washdown weatherization
+  tree_trim tuneup turnover visit walkthrough warranty washdown weatherization yardclean yardcleanup
+  yardwork
 `);
 
 /** Work of the professions, where an unlisted noun is more work and not a material. */
@@ -85,12 +87,12 @@ export const PROFESSIONAL_NOUNS = createWordSet(`
   draft editing episode flyer graphic headshot homepage hosting icon illustration image layout
   lesson logo management manuscript mastering media_post meeting menu mixing mockup newsletter page
   payroll photo photography podcast portrait poster proofreading recording report research resume
-  retouching review revision seo session shoot site strategy support tax_return training translation
-  tutoring video voiceover website wedding word workshop
+  retouching review revision seo session shoot site strategy support taxprep taxreturn training
+  translation tutoring video voiceover website word workshop
 `);
 
 /** Endings of nouns that name an activity: "inspection", "weeding". */
-export const ACTIVITY_SUFFIXES = ['ing', 'tion', 'sion'];
+export const ACTIVITY_SUFFIXES = ['ing', 'tion', 'sion', 'out'];
 
 /** After one of these, a bare surface is more of the same work: "deep clean $240, oven $30". */
 export const TREATMENT_VERBS = createWordSet(`

@@ -44,6 +44,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // A global lookup is slow in Jest's sandbox, and Drizzle makes thousands for each query.
+      sandboxInjectedGlobals: ['Array', 'Object'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper: MODULE_ALIASES,
       transform: {

@@ -16,6 +16,7 @@ export interface RecordWrite extends Omit<RecordHeader, 'byteCount'> {
 }
 
 export interface Logo {
+  remoteKey: string;
   mimeType: LogoMimeType;
   content: Buffer;
 }
@@ -33,6 +34,7 @@ export interface AccountTransaction {
   getAcceptedRevs(mutationIds: string[]): Promise<Map<string, number>>;
   /** Stores the records and their mutation ids, and advances the account's sequence past them. */
   putRecords(writes: RecordWrite[], now: Date): Promise<void>;
+  getLogoKey(): Promise<string | null>;
   getLogo(): Promise<Logo | null>;
   putLogo(logo: Logo): Promise<void>;
   deleteLogo(): Promise<void>;

@@ -1,4 +1,5 @@
 import { getProfile, putProfile, updateProfile } from '@/db/businessProfile';
+import { enqueueMutations } from '@/db/outbox/enqueueMutations';
 import { getUnsentLogo } from '@/db/outbox/syncProgress';
 import { updateSyncState } from '@/db/syncState';
 import { createLogoFileName, detectLogoMimeType } from '@/domain/logo';
@@ -23,12 +24,11 @@ export async function uploadPendingLogo(context: SyncContext, api: AccountApi): 
   });
 }
 
-/** Downloads the profile's logo if its file is not on this phone. */
-export async function downloadMissingLogo(context: SyncContext, api: AccountApi): Promise<void> {
-  const { database, files } = context;
-  const { logoUri, logoRemoteKey } = await database.read(getProfile);
-  if (logoRemoteKey === null) return;
-  if (logoUri !== null && (await files.readLogo(logoUri)) !== null) return;
+async function downloadLogo(
+  { database, files }: SyncContext,
+  api: AccountApi,
+  logoRemoteKey: string,
+): Promise<void> {
   const logoBase64 = await api.downloadLogo();
   if (logoBase64 === null || detectLogoMimeType(logoBase64) === null) return;
 
@@ -41,4 +41,25 @@ export async function downloadMissingLogo(context: SyncContext, api: AccountApi)
     return true;
   });
   if (!isStored) await files.deleteLogo(fileName);
+}
+
+/** Makes the local file and the server's logo match the key in the profile. */
+export async function reconcileLogo(
+  context: SyncContext,
+  api: AccountApi,
+  serverLogoKey: string | null,
+): Promise<void> {
+  const { database, files } = context;
+  const { id, logoUri, logoRemoteKey } = await database.read(getProfile);
+  if (logoRemoteKey === null) {
+    // Pushing a profile with no key deletes the server's logo.
+    if (serverLogoKey !== null)
+      await database.write((session) => enqueueMutations(session, 'profile', [id]));
+    return;
+  }
+
+  const logoBase64 = logoUri === null ? null : await files.readLogo(logoUri);
+  const isOnServer = serverLogoKey === logoRemoteKey;
+  if (isOnServer && logoBase64 === null) await downloadLogo(context, api, logoRemoteKey);
+  if (!isOnServer && logoBase64 !== null) await api.uploadLogo(logoBase64);
 }

@@ -3,6 +3,7 @@ import { readSyncRecords } from '@/db/outbox/readSyncRecords';
 import { writeSyncRecords } from '@/db/outbox/writeSyncRecords';
 import type { Session } from '@/db/session';
 import { getSyncState } from '@/db/syncState';
+import type { PullResponse } from '@/domain/sync/messages';
 import { getRecordKey, type SyncRecord } from '@/domain/sync/syncRecord';
 
 import type { AccountApi } from './api';
@@ -20,14 +21,16 @@ async function applyRecords(session: Session, records: SyncRecord[], now: Date):
   await writeSyncRecords(session, newerRecords, now);
 }
 
-export async function pullChanges(context: SyncContext, api: AccountApi): Promise<void> {
-  for (let hasMore = true; hasMore;) {
+/** Commits each page with its cursor, and returns the last page. */
+export async function pullChanges(context: SyncContext, api: AccountApi): Promise<PullResponse> {
+  for (;;) {
     const { pullCursor } = await context.database.read(getSyncState);
     const page = await api.pullRecords(pullCursor);
-    if (page.cursor === pullCursor) return;
-    await commitResponse(context, page.cursor, (session, now) =>
-      applyRecords(session, page.records, now),
-    );
-    hasMore = page.hasMore;
+    if (page.cursor !== pullCursor) {
+      await commitResponse(context, page.cursor, (session, now) =>
+        applyRecords(session, page.records, now),
+      );
+    }
+    if (!page.hasMore) return page;
   }
 }

@@ -9,7 +9,7 @@ import type { SyncErrorCode } from '@/domain/sync/syncStatus';
 
 import type { AccountApi } from './api';
 import { runAuthenticated } from './authentication';
-import { downloadMissingLogo, uploadPendingLogo } from './logoTransfer';
+import { reconcileLogo, uploadPendingLogo } from './logoTransfer';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import type { SyncContext } from './SyncContext';
@@ -25,9 +25,10 @@ async function exchangeChanges(context: SyncContext, api: AccountApi): Promise<v
   await pushChanges(context, api);
   await uploadPendingLogo(context, api);
   await pushChanges(context, api);
-  // The pull skips records in the outbox. If a replay acknowledged one later, its change would be lost.
-  await pullChanges(context, api);
-  await downloadMissingLogo(context, api);
+  // The pull skips records in the outbox and a replayed success returns no server copy, so no sent
+  // mutation may be unacknowledged at this point.
+  const lastPage = await pullChanges(context, api);
+  await reconcileLogo(context, api, lastPage.logoRemoteKey);
 }
 
 async function getFailureState(

@@ -16,17 +16,12 @@ export function isLocalWinner(local: SyncRecord, server: SyncRecord): boolean {
   return isRestored || local.payload.updatedAt > server.payload.updatedAt;
 }
 
-function rebaseProfile(local: BusinessProfile, server: Upsert<'profile'>): BusinessProfile {
-  // The server keeps one logo. A different key means that it no longer has the local one.
-  const isLogoOnServer = local.logoRemoteKey === server.payload.logoRemoteKey;
-  return { ...local, rev: server.rev, logoRemoteKey: isLogoOnServer ? local.logoRemoteKey : null };
-}
-
 /** Takes the newer profile with the higher of each sequence, so that no number is issued twice. */
 export function mergeProfiles(local: BusinessProfile, server: Upsert<'profile'>): BusinessProfile {
   const isLocalNewer = local.updatedAt > server.payload.updatedAt;
   return {
-    ...(isLocalNewer ? rebaseProfile(local, server) : decodeProfile(server, local)),
+    ...(isLocalNewer ? local : decodeProfile(server, local)),
+    rev: server.rev,
     nextInvoiceSeq: Math.max(local.nextInvoiceSeq, server.payload.nextInvoiceSeq),
     nextEstimateSeq: Math.max(local.nextEstimateSeq, server.payload.nextEstimateSeq),
   };

@@ -41,6 +41,8 @@ export const pullResponseSchema = z.object({
   records: z.array(syncRecordSchema),
   cursor: cursorSchema,
   hasMore: z.boolean(),
+  /** The key of the logo that the server holds. */
+  logoRemoteKey: z.string().nullable(),
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
 

@@ -28,6 +28,7 @@ CREATE TABLE accepted_mutations (
 
 CREATE TABLE logos (
   account_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  remote_key text NOT NULL,
   mime_type text NOT NULL,
   content bytea NOT NULL
 );

@@ -70,18 +70,26 @@ export async function lockAccount(
       await runAccountQuery(PUT_RECORDS, [JSON.stringify(writes), now.toISOString()]);
     },
 
+    async getLogoKey() {
+      const [logo] = await runAccountQuery<{ remote_key: string }>(
+        'SELECT remote_key FROM logos WHERE account_id = $1',
+      );
+      return logo?.remote_key ?? null;
+    },
+
     async getLogo() {
       const [logo] = await runAccountQuery<Logo>(
-        'SELECT mime_type AS "mimeType", content FROM logos WHERE account_id = $1',
+        `SELECT remote_key AS "remoteKey", mime_type AS "mimeType", content
+         FROM logos WHERE account_id = $1`,
       );
       return logo ?? null;
     },
 
-    async putLogo({ mimeType, content }) {
+    async putLogo({ remoteKey, mimeType, content }) {
       await runAccountQuery(
-        `INSERT INTO logos (account_id, mime_type, content) VALUES ($1, $2, $3)
-         ON CONFLICT (account_id) DO UPDATE SET mime_type = $2, content = $3`,
-        [mimeType, content],
+        `INSERT INTO logos (account_id, remote_key, mime_type, content) VALUES ($1, $2, $3, $4)
+         ON CONFLICT (account_id) DO UPDATE SET remote_key = $2, mime_type = $3, content = $4`,
+        [remoteKey, mimeType, content],
       );
     },
 

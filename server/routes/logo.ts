@@ -19,9 +19,10 @@ export function putLogo({ store }: ServerContext): RequestHandler {
         field: 'body',
       });
     }
+    const logo = { remoteKey: computeSha256(content), mimeType, content };
     const { accountId } = getAccountSession(response);
-    await store.runInAccount(accountId, (account) => account.putLogo({ mimeType, content }));
-    response.json({ logoRemoteKey: computeSha256(content) } satisfies LogoResponse);
+    await store.runInAccount(accountId, (account) => account.putLogo(logo));
+    response.json({ logoRemoteKey: logo.remoteKey } satisfies LogoResponse);
   };
 }
 

@@ -18,6 +18,7 @@ async function readPage(account: AccountTransaction, since: number): Promise<Pul
     records: await readRecords(account, headers),
     cursor: String(lastSequence),
     hasMore: lastSequence < account.changeSequence,
+    logoRemoteKey: await account.getLogoKey(),
   };
 }
 

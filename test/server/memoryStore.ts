@@ -54,6 +54,7 @@ function createTransaction(account: Account): AccountTransaction {
         account.changeSequence = record.changeSequence;
       }
     },
+    getLogoKey: async () => account.logo?.remoteKey ?? null,
     getLogo: async () => account.logo,
     async putLogo(logo) {
       account.logo = logo;

@@ -13,6 +13,7 @@ import { describeRecognition } from '@/domain/privacy/privacySummaries';
 import { usePrivacyConditions } from '@/hooks/privacy/usePrivacyConditions';
 import { useEraseTranscripts, useTranscriptCount } from '@/hooks/privacy/useTranscripts';
 
+import { EraseTranscriptsRow } from './EraseTranscriptsRow';
 import { PrivacyHero } from './PrivacyHero';
 import { RecognitionChoices } from './RecognitionChoices';
 
@@ -45,14 +46,7 @@ export function VoiceScreen(): ReactElement {
             }
             subtitle={TRANSCRIPT_STATEMENT}
           />
-          {transcriptCount !== 0 && (
-            <ListRow
-              icon="trash-outline"
-              title="Erase saved transcripts"
-              tone="danger"
-              onPress={() => setIsConfirming(true)}
-            />
-          )}
+          {transcriptCount !== 0 && <EraseTranscriptsRow onPress={() => setIsConfirming(true)} />}
         </RowGroup>
       </ScrollBody>
       <ConfirmSheet

@@ -20,7 +20,7 @@ const REPORTABLE_ERROR_CLASSES = new Set([
  * because the iOS container path identifies the installation.
  */
 const BUNDLE_FRAME_PATTERN =
-  /^\s+at .*\b(main\.jsbundle|index(?:\.android|\.tsx)?\.bundle)\S*:(\d+):(\d+)\)?$/;
+  /^\s+at .*\b(main\.jsbundle|index(?:\.[a-z]+)?\.bundle)\S*:(\d+):(\d+)\)?$/;
 
 function getErrorClass(error: unknown): string {
   if (!(error instanceof Error)) return 'NonError';

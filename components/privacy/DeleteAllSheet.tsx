@@ -76,7 +76,7 @@ export function DeleteAllSheet({
           {hasSyncedCopy && (
             <SwitchRow
               title="Also delete my synced copy"
-              subtitle="You can’t open or delete it afterwards."
+              subtitle="If you keep it, you can’t reach it again."
               value={includesSyncedCopy}
               onValueChange={setIncludesSyncedCopy}
               disabled={isPending}
@@ -88,6 +88,7 @@ export function DeleteAllSheet({
         visible={visible && isServerFailure}
         isOffline={failure === 'serverOffline'}
         onConfirm={() => deleteAllData({ includesSyncedCopy: false })}
+        onRetry={() => deleteAllData({ includesSyncedCopy: true })}
         onClose={handleClose}
       />
     </>

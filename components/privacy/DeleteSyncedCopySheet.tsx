@@ -45,13 +45,13 @@ export function DeleteSyncedCopySheet({
           icon="cloud-offline-outline"
           iconTone="danger"
           title="Deleted"
-          subtitle="Your account and everything in it on our server"
+          subtitle="Your account and its data on our server"
         />
         <ListRow
           icon="checkmark"
           iconTone="success"
           title="Not affected"
-          subtitle="Everything on this phone, and your Pro purchase"
+          subtitle="This phone’s data and your Pro purchase"
         />
       </RowGroup>
     </ConfirmSheet>

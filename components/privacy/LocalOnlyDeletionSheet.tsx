@@ -10,14 +10,19 @@ interface LocalOnlyDeletionSheetProps {
   visible: boolean;
   isOffline: boolean;
   onConfirm: () => void;
+  onRetry: () => void;
   onClose: () => void;
 }
 
-/** The choice that remains when the server has not confirmed deleting the synced copy. */
+/**
+ * The choice that remains when the server has not confirmed deleting the synced copy. It replaces
+ * DeleteAllSheet, so the buttons are ordered to make a late tap on that sheet's buttons harmless.
+ */
 export function LocalOnlyDeletionSheet({
   visible,
   isOffline,
   onConfirm,
+  onRetry,
   onClose,
 }: LocalOnlyDeletionSheetProps): ReactElement {
   return (
@@ -27,8 +32,9 @@ export function LocalOnlyDeletionSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label="Try again later" onPress={onClose} />
           <Button label="Delete from this phone only" variant="danger" onPress={onConfirm} />
+          <Button label="Try again now" icon="refresh" onPress={onRetry} />
+          <Button label="Try later" variant="ghost" onPress={onClose} />
         </>
       }
     >

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -25,7 +26,18 @@ export function PrivacyScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Privacy" />
+      <StackHeader
+        title="Privacy"
+        right={
+          <TextButton
+            label="Notice"
+            accessibilityLabel="Privacy notice"
+            className="px-2"
+            onPress={() => router.navigate('/privacy/notice')}
+          />
+        }
+      />
+      {!conditions && <LoadingState label="Checking your settings" />}
       {conditions && (
         <>
           <ScrollBody>
@@ -37,11 +49,6 @@ export function PrivacyScreen(): ReactElement {
               conditions={conditions}
               onDeleteSyncedCopy={() => setOpenSheet('deleteSyncedCopy')}
               onDeleteAll={() => setOpenSheet('deleteAll')}
-            />
-            <TextButton
-              label="Read the privacy notice"
-              className="self-center"
-              onPress={() => router.navigate('/privacy/notice')}
             />
           </ScrollBody>
           <DeleteSyncedCopySheet visible={openSheet === 'deleteSyncedCopy'} onClose={closeSheet} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -16,15 +17,18 @@ export function SentDataScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Sent from this phone" />
-      <ScrollBody>
-        {conditions &&
-          CHANNEL_IDS.map((id) => (
+      {conditions ? (
+        <ScrollBody>
+          {CHANNEL_IDS.map((id) => (
             <ChannelCard key={id} channel={getChannelState(id, conditions)} />
           ))}
-        <Text variant="caption" tone="muted" className="px-1">
-          {SHARED_FILES_STATEMENT} {STORE_STATEMENT}
-        </Text>
-      </ScrollBody>
+          <Text variant="caption" tone="muted" className="px-1">
+            {SHARED_FILES_STATEMENT} {STORE_STATEMENT}
+          </Text>
+        </ScrollBody>
+      ) : (
+        <LoadingState label="Checking what was sent" />
+      )}
     </Screen>
   );
 }

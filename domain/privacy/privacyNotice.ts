@@ -5,8 +5,8 @@ import { CHANNEL_DESCRIPTIONS, CHANNEL_IDS, type ChannelId } from './channels';
 export const BACKUP_STATEMENT =
   'Your documents are left out of iCloud and Android backups, and out of transfers to a new phone.';
 export const TRANSCRIPT_STATEMENT =
-  'The words you said or typed, kept so you can check a document’s lines. Never printed, synced or put in a crash report.';
-export const RETENTION_STATEMENT = `Erased for good when you open Saybill ${DELETED_RECORD_RETENTION_DAYS} days later. For a synced item, the days count from when our server deletes it.`;
+  'What you said or typed, word for word, kept so you can check the lines. Never printed, synced or put in a crash report.';
+export const RETENTION_STATEMENT = `Erased for good after ${DELETED_RECORD_RETENTION_DAYS} days, when Saybill next starts. For a synced item, the days count from when our server deletes it.`;
 export const INACTIVE_ACCOUNT_STATEMENT = `We erase a synced copy that goes unused for ${INACTIVE_ACCOUNT_RETENTION_MONTHS} months.`;
 export const SHARED_FILES_STATEMENT = 'PDFs and exports go only where you send them.';
 export const STORE_STATEMENT =
@@ -27,7 +27,7 @@ interface NoticeSection {
 
 export const PRIVACY_NOTICE: readonly NoticeSection[] = [
   {
-    heading: 'What stays on this phone',
+    heading: 'What’s kept on this phone',
     paragraphs: [
       {
         title: 'Your work',

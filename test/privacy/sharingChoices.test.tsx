@@ -144,7 +144,7 @@ describe('Sent from this phone', () => {
   it('is repeated by the privacy notice', async () => {
     await renderApp({ route: '/privacy' });
 
-    await pressButton('Read the privacy notice');
+    await pressButton('Privacy notice');
 
     for (const { contents } of Object.values(CHANNEL_DESCRIPTIONS)) {
       expect(await screen.findByText(contents, { exact: false })).toBeOnTheScreen();

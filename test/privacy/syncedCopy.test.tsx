@@ -115,10 +115,22 @@ describe('Delete all local data', () => {
     await confirmDeletion();
     await screen.findByRole('heading', { name: expectedTitle });
 
-    await pressButton('Try again later');
+    await pressButton('Try later');
 
     expect(await screen.findByText(/0 documents · 1 client/)).toBeOnTheScreen();
     expect(await services.credentials.getSessionToken()).not.toBeNull();
+  });
+
+  it('deletes both copies when the user tries again online', async () => {
+    server.setOffline(true);
+    await confirmDeletion();
+    await screen.findByRole('heading', { name: 'Can’t reach our server' });
+    server.setOffline(false);
+
+    await pressButton('Try again now');
+
+    await waitForDeletion();
+    expect(await listServerRecords()).toBeNull();
   });
 
   it('deletes only the local data when the user chooses that offline', async () => {

@@ -21,14 +21,13 @@ async function importFile(page: Page, buffer: Buffer) {
   await (await fileChooser).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
 }
 
-async function goOfflineAfterSync(page: Page) {
-  await page.getByText('Cloud sync', { exact: true }).waitFor();
-  await page.context().setOffline(true);
+function waitForFirstSync(page: Page) {
+  return page.getByText('Cloud sync', { exact: true }).waitFor();
 }
 
 captureStates('privacy', [
   { name: 'free', ...FREE },
-  { name: 'pro', ...PRO },
+  { name: 'pro', ...PRO, steps: waitForFirstSync },
   {
     name: 'no vendors',
     ...FREE,
@@ -93,7 +92,8 @@ captureStates('privacy', [
     ...PRO,
     allowedConsoleErrors: [/ERR_INTERNET_DISCONNECTED/],
     steps: async (page) => {
-      await goOfflineAfterSync(page);
+      await waitForFirstSync(page);
+      await page.context().setOffline(true);
       await pressButtons(page, 'Delete all local data', 'Delete everything');
       await page.getByText('Can’t reach our server').waitFor();
     },
@@ -137,6 +137,7 @@ captureStates('privacy', [
     name: 'synced copy deleted',
     ...PRO,
     steps: async (page) => {
+      await waitForFirstSync(page);
       await pressButtons(page, 'Delete my synced copy', 'Delete synced copy');
       await page.getByText('Turn sync back on').waitFor();
     },

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useDataExport } from '@/hooks/privacy/useDataExport';
 
 import { ActionCard } from './ActionCard';
 
-export function ExportCards(): ReactElement {
+export function ExportSection({ isPrimary }: { isPrimary: boolean }): ReactElement {
   const { mutate: exportData, variables: format, isPending } = useDataExport();
   // Android rejects a second share while one is open, so each export disables the other.
   const pendingFormat = isPending ? format : null;
 
   return (
     <>
+      <SectionHeader title="Export my data" />
       <ActionCard
         icon="documents-outline"
         title="Full copy (JSON)"
@@ -21,6 +23,7 @@ export function ExportCards(): ReactElement {
         <Button
           label="Export everything"
           icon="share-outline"
+          variant={isPrimary ? 'primary' : 'secondary'}
           loading={pendingFormat === 'json'}
           disabled={pendingFormat === 'csv'}
           onPress={() => exportData('json')}

@@ -1,13 +1,12 @@
 import type { DocumentInput } from './document';
 import { alignDueDateWithTerms, getDueDays } from './documentEdits';
 import { createLineInput, type LineInput } from './lineItem';
-import { alignTermsWithDueDays, parseTermsDueDays } from './paymentTerms';
+import { alignTermsWithDueDays, isNetTermsOnly, parseTermsDueDays } from './paymentTerms';
 import type { PresetInput } from './preset';
 
-/** Appends `addition` on a new line, unless one of the two texts already contains the other. */
-function mergeText(text: string, addition: string): string {
-  if (text.includes(addition)) return text;
-  return addition.includes(text) ? addition : `${text}\n${addition}`;
+/** Appends `addition` on a new line, unless `text` already has those lines. */
+function appendText(text: string, addition: string): string {
+  return `\n${text}\n`.includes(`\n${addition}\n`) ? text : `${text}\n${addition}`.trim();
 }
 
 /** There is no exchange rate, so a price in another currency is cleared and its line flagged. */
@@ -33,7 +32,8 @@ function applyPresetTerms(
   }
   const dueDays = input.type === 'invoice' ? getDueDays(input) : parseTermsDueDays(input.terms);
   const addedTerms = dueDays === null ? terms : alignTermsWithDueDays(terms, dueDays);
-  return { ...input, terms: mergeText(input.terms, addedTerms) };
+  const isPeriodRepeated = isNetTermsOnly(input.terms) && parseTermsDueDays(addedTerms) !== null;
+  return { ...input, terms: isPeriodRepeated ? addedTerms : appendText(input.terms, addedTerms) };
 }
 
 export function applyPreset(
@@ -44,6 +44,6 @@ export function applyPreset(
   return {
     ...applyPresetTerms(input, preset.terms, defaultTerms),
     lines: [...input.lines, ...createPresetLines(preset, input.currency)],
-    notes: mergeText(input.notes, preset.notes),
+    notes: appendText(input.notes, preset.notes),
   };
 }

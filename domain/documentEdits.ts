@@ -5,7 +5,7 @@ import type { DocumentInput } from './document';
 import type { DocumentType } from './documentStatus';
 import { MAX_DUE_DAYS } from './limits';
 import { createLineInput } from './lineItem';
-import { alignTermsWithDueDays, formatNetTerms, parseTermsDueDays } from './paymentTerms';
+import { alignTermsWithDueDays, isNetTermsOnly, parseTermsDueDays } from './paymentTerms';
 import { createRecordId } from './record';
 
 export function getDueDays({ issueDate, dueDate }: DocumentInput): number | null {
@@ -23,10 +23,7 @@ export function changeIssueDate(input: DocumentInput, issueDate: CalendarDate): 
 export function changeDueDate(input: DocumentInput, dueDate: CalendarDate | null): DocumentInput {
   const { type, issueDate, terms } = input;
   if (type === 'estimate') return { ...input, dueDate };
-  if (dueDate === null) {
-    const isPeriodOnly = terms === formatNetTerms(parseTermsDueDays(terms) ?? 0);
-    return { ...input, dueDate, terms: isPeriodOnly ? '' : terms };
-  }
+  if (dueDate === null) return { ...input, dueDate, terms: isNetTermsOnly(terms) ? '' : terms };
   const dueDays = countDaysBetween(issueDate, dueDate);
   return { ...input, dueDate, terms: alignTermsWithDueDays(terms, dueDays) };
 }

@@ -14,6 +14,7 @@ interface LiveFormOptions<Values extends FieldValues, Output> {
 
 interface LiveForm<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
+  /** Whether the user typed something that could not be reported. */
   hasInvalidText: () => boolean;
 }
 
@@ -30,12 +31,16 @@ export function useLiveForm<Values extends FieldValues, Output>({
     mode: 'onTouched',
   });
 
+  function isValid(): boolean {
+    return schema.safeParse(form.getValues()).success;
+  }
+
   function hasInvalidText(): boolean {
-    return !schema.safeParse(form.getValues()).success;
+    return !isValid() && !isEqual(form.getValues(), form.formState.defaultValues);
   }
 
   const showInitialErrors = useEffectEvent(() => {
-    if (hasInvalidText()) void form.trigger();
+    if (!isValid()) void form.trigger();
   });
 
   const reportValues = useEffectEvent((values: Values) => {

@@ -20,13 +20,15 @@ export function ClientRow(): ReactElement {
   const newClientName = useEditorState((state) => state.input.newClientName);
   const isReadOnly = useEditorState((state) => state.isReadOnly);
   const savedSnapshot = useEditorState(selectSavedSnapshot);
-  const currentClient = useClient(clientId).data;
+  const { data: currentClient, isPending } = useClient(clientId);
 
   const client = savedSnapshot ?? currentClient;
   const isNewClient = clientId === null && newClientName !== null;
   const name = isNewClient ? newClientName : client?.name;
   const handlePress = isReadOnly ? undefined : (): void => openSheet('client');
 
+  if (!name && clientId !== null && isPending)
+    return <ListRow icon="person-outline" title="Client" />;
   if (!name) {
     return (
       <ListRow
@@ -44,7 +46,7 @@ export function ClientRow(): ReactElement {
     <ListRow
       leading={<IconTile initialsOf={name} />}
       title={name}
-      subtitle={isNewClient ? 'Added to Clients when you save' : contact}
+      subtitle={isNewClient ? 'Added when you save' : contact}
       trailing={isNewClient && <Chip label="New" tone="info" />}
       showChevron={!isReadOnly}
       numberOfLines={2}

@@ -29,7 +29,7 @@ export function DetailsCard(): ReactElement {
           label="Type"
           value={DOCUMENT_TYPE_LABELS[type]}
           sheetName="number"
-          className="w-1/3 pl-4"
+          className="w-[36%] pl-4"
         />
         <DetailCell
           label="Number"
@@ -44,14 +44,14 @@ export function DetailsCard(): ReactElement {
           label="Issued"
           value={formatShortDate(issueDate, locale, today)}
           sheetName="issueDate"
-          className="w-1/3 pl-4"
+          className="w-[36%] pl-4"
         />
         <DetailCell
           label={type === 'invoice' ? 'Due' : 'Valid until'}
           value={dueDate ? formatShortDate(dueDate, locale, today) : ''}
           sheetName="dueDate"
           error={dueDate && dueDate < issueDate ? 'Before the issue date' : undefined}
-          className="w-[30%] pl-2"
+          className="w-[32%] pl-2"
         />
         <DetailCell label="Terms" value={terms} sheetName="terms" className="flex-1 px-2" />
       </View>

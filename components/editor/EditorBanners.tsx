@@ -16,7 +16,7 @@ export function EditorBanners(): ReactElement | null {
 
   return (
     <Banner
-      title="This month’s free invoices are used"
+      title="No free invoices left this month"
       message="Keep working on this one. Saving it will show your options."
     />
   );

@@ -23,7 +23,10 @@ export function StatusCard(): ReactElement | null {
     <Surface className="flex-row flex-wrap items-center gap-3 px-4 py-3">
       {/* The text takes the spare width, unless the button wraps onto a row of its own. */}
       <View accessible className="grow-[100] basis-44 flex-row items-center gap-3">
-        <IconTile icon={STATUS_ICONS[document.status]} tone={description.tint} />
+        <IconTile
+          icon={description.icon ?? STATUS_ICONS[document.status]}
+          tone={description.tint}
+        />
         <View className="flex-1">
           <Text variant="bodyStrong">{description.title}</Text>
           <Text variant="caption" tone="muted">

@@ -19,6 +19,8 @@ interface StatusDescription {
   title: string;
   detail: string;
   tint: Tint;
+  /** Replaces the icon of the stored status. */
+  icon?: IconName;
 }
 
 function describeSentInvoice(daysLeft: number | null): StatusDescription {
@@ -26,7 +28,12 @@ function describeSentInvoice(daysLeft: number | null): StatusDescription {
   if (daysLeft === null) return { ...unpaid, detail: 'No due date' };
   if (daysLeft === 0) return { ...unpaid, detail: 'Due today' };
   if (daysLeft > 0) return { ...unpaid, detail: `Due in ${formatCount(daysLeft, 'day')}` };
-  return { ...unpaid, detail: `${formatCount(-daysLeft, 'day')} overdue`, tint: 'danger' };
+  return {
+    ...unpaid,
+    detail: `${formatCount(-daysLeft, 'day')} overdue`,
+    tint: 'danger',
+    icon: 'alarm-outline',
+  };
 }
 
 function describeSentEstimate(daysLeft: number | null): StatusDescription {

@@ -20,7 +20,7 @@ export function ChoiceChips({ choices }: { choices: readonly Choice[] }): ReactE
           aria-label={label}
           aria-checked={isSelected}
           onPress={() => onPress()}
-          className={`min-h-11 min-w-[30%] grow justify-center rounded-field px-3 py-2 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
+          className={`min-h-11 grow basis-[30%] justify-center rounded-field px-1 py-2 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surface-muted'}`}
         >
           <Text
             variant="bodyStrong"

@@ -7,7 +7,7 @@ import { FieldSheet } from './FieldSheet';
 import type { SheetVisibilityProps } from './SheetSlot';
 
 const SUGGESTIONS = COMMON_DUE_DAYS.map((dueDays) => ({
-  label: formatNetTerms(dueDays),
+  label: dueDays === 0 ? 'On receipt' : formatNetTerms(dueDays),
   rewriteText: (terms: string): string => setTermsDueDays(terms, dueDays),
 }));
 

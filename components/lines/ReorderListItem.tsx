@@ -1,14 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { MenuSheet } from '@/components/ui/MenuSheet';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { useRegion } from '@/context/RuntimeContext';
 import type { LineInput } from '@/domain/lineItem';
 import { formatLinePricing, getLineTitle } from '@/domain/lineText';
-
-import { LINE_KIND_ICONS } from './lineKindIcons';
 
 interface ReorderListItemProps {
   line: LineInput;
@@ -27,6 +26,7 @@ export function ReorderListItem({
   onMove,
 }: ReorderListItemProps): ReactElement {
   const { locale } = useRegion();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const title = getLineTitle(line);
   const isFirst = index === 0;
   const isLast = index === lineCount - 1;
@@ -39,7 +39,16 @@ export function ReorderListItem({
   return (
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       <ListRow
-        icon={LINE_KIND_ICONS[line.kind]}
+        leading={
+          <View className="-mx-3 -my-0.5">
+            <IconButton
+              icon="ellipsis-vertical"
+              variant="subtle"
+              label={`Move ${title} to the top or bottom`}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          </View>
+        }
         title={title}
         subtitle={formatLinePricing(line, currency, locale)}
         numberOfLines={1}
@@ -61,6 +70,25 @@ export function ReorderListItem({
             />
           </View>
         }
+      />
+      <MenuSheet
+        visible={isMenuOpen}
+        title={title}
+        onClose={() => setIsMenuOpen(false)}
+        items={[
+          {
+            label: 'Move to the top',
+            icon: 'arrow-up',
+            disabled: isFirst,
+            onPress: () => handleMove(0),
+          },
+          {
+            label: 'Move to the bottom',
+            icon: 'arrow-down',
+            disabled: isLast,
+            onPress: () => handleMove(lineCount - 1),
+          },
+        ]}
       />
     </RowGroupItem>
   );

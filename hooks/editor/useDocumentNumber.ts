@@ -1,7 +1,7 @@
-import { keepPreviousData } from '@tanstack/react-query';
-
 import { getNextDocumentNumber, isNumberInUse } from '@/db/documents/documentNumbers';
+import { formatDocumentNumber, NUMBERING_FIELDS } from '@/domain/documentNumber';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useProfile } from '@/hooks/useProfile';
 
 import { useEditorState } from './EditorContext';
 
@@ -12,14 +12,18 @@ interface DocumentNumber {
 }
 
 export function useDocumentNumber(): DocumentNumber {
+  const profile = useProfile();
   const id = useEditorState((state) => state.input.id);
   const type = useEditorState((state) => state.input.type);
   const number = useEditorState((state) => state.input.number);
 
-  const { data: nextNumber = '' } = useDatabaseQuery(
+  const { prefix, sequence } = NUMBERING_FIELDS[type];
+  // Shown until the query has skipped any numbers that are in use.
+  const sequenceNumber = formatDocumentNumber(profile[prefix], profile[sequence]);
+  const { data: nextNumber = sequenceNumber } = useDatabaseQuery(
     ['nextDocumentNumber', type],
     (session) => getNextDocumentNumber(session, type),
-    { enabled: number === null, placeholderData: keepPreviousData },
+    { enabled: number === null },
   );
   const { data: isInUse = false } = useDatabaseQuery(
     ['isNumberInUse', id, type, number],

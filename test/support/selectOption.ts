@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 /** Chooses an option of a SelectField, through the wheel on iOS and the dialog on Android. */
 export async function selectOption(fieldLabel: string, optionLabel: string) {
   const isWheel = Platform.OS === 'ios';
-  if (isWheel) fireEvent.press(await screen.findByRole('button', { name: fieldLabel }));
+  if (isWheel) fireEvent.press(await screen.findByLabelText(fieldLabel));
 
   const picker = screen
     .UNSAFE_getAllByType(Picker)

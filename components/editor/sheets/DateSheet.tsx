@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ChoiceChips } from '@/components/forms/ChoiceChips';
 import type { SheetVisibilityProps } from '@/components/forms/SheetSlot';
@@ -46,7 +47,8 @@ export function DateSheet({
     : [];
 
   function handlePick(date: CalendarDate): void {
-    setIsPicking(false);
+    // A choice closes the Android dialog. The iOS calendar also reports a change of month.
+    if (Platform.OS === 'android') setIsPicking(false);
     onChange(date);
   }
 

@@ -6,7 +6,7 @@ import { useEditorCommands, useEditorState } from '@/hooks/editor/EditorContext'
 
 const WORDING_BY_TYPE = {
   invoice: {
-    title: 'The estimate can’t be converted now',
+    title: 'Can’t convert this estimate',
     message:
       'It was already converted, deleted, or is no longer marked sent or accepted. You can still save this invoice on its own.',
     confirmLabel: 'Save as a separate invoice',

@@ -11,8 +11,9 @@ import { MicButton } from './MicButton';
 const COMPACT_DIAMETER = 52;
 const MAX_DIAMETER = 104;
 const DIAMETER_PER_WINDOW_HEIGHT = 0.12;
-/** In a window this short, at the current font scale, a large microphone would hide the draft. */
-const COMPACT_WINDOW_HEIGHT = 620;
+// The window heights, at a font scale of 1, from which a large microphone fits below the content.
+const MIN_HEIGHT_WITH_EXAMPLES = 620;
+const MIN_HEIGHT_WITH_LIVE_DRAFT = 780;
 
 interface DictationControlsProps {
   dictation: DictationStore;
@@ -22,11 +23,12 @@ interface DictationControlsProps {
   children: ReactNode;
 }
 
-function getCaption({ listeningMode, problem, text }: DictationState): string {
+function getCaption({ listeningMode, problem }: DictationState): string {
   if (listeningMode === 'onDevice') return 'Listening. Your voice stays on this phone.';
   if (listeningMode === 'online') return 'Listening with your phone’s online recognition.';
-  if (isVoiceBlocked(problem)) return 'Voice is off. Typing works the same way.';
-  return text.trim() === '' ? 'Tap and say the job' : 'Tap to say more';
+  return isVoiceBlocked(problem)
+    ? 'Voice is off. Typing works the same way.'
+    : 'Tap and say the job';
 }
 
 export function DictationControls({
@@ -37,13 +39,20 @@ export function DictationControls({
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const hasText = useStore(dictation, (state) => state.text !== '');
+  const captionText = useStore(dictation, getCaption);
   const caption = (
     <Text variant="caption" tone="muted" className="text-center">
-      {useStore(dictation, getCaption)}
+      {captionText}
     </Text>
   );
 
-  if (isCompact || isKeyboardVisible || height / fontScale < COMPACT_WINDOW_HEIGHT) {
+  const scaledHeight = height / fontScale;
+  const hasRoom = hasText
+    ? isListening && scaledHeight >= MIN_HEIGHT_WITH_LIVE_DRAFT
+    : scaledHeight >= MIN_HEIGHT_WITH_EXAMPLES;
+
+  if (isCompact || isKeyboardVisible || !hasRoom) {
     return (
       <>
         {isListening && caption}

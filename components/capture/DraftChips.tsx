@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { useRegion } from '@/context/RuntimeContext';
@@ -10,8 +10,17 @@ import { formatMoney } from '@/domain/money';
 import { useClient } from '@/hooks/useClient';
 import { useToday } from '@/hooks/useClock';
 
-/** The client, the fields that the text states, and the default tax that the total includes. */
-export function DraftChips({ draft: { job, input } }: { draft: JobDraft }): ReactElement | null {
+interface DraftChipsProps {
+  draft: JobDraft;
+  /** Scrolls sideways in place of wrapping, which would move the lines down. */
+  isSingleRow: boolean;
+}
+
+/** The client, and the document fields that the text states. */
+export function DraftChips({
+  draft: { job, input },
+  isSingleRow,
+}: DraftChipsProps): ReactElement | null {
   const { locale } = useRegion();
   const today = useToday();
   const client = useClient(input.clientId).data;
@@ -34,8 +43,8 @@ export function DraftChips({ draft: { job, input } }: { draft: JobDraft }): Reac
     const formatDiscount = job.discount.type === 'percent' ? formatPercent : formatAmount;
     chips.push({ icon: 'pricetag-outline', label: `${formatDiscount(job.discount.value)} off` });
   }
-  if (job.taxRate !== undefined || (input.taxRate > 0 && job.lines.length > 0)) {
-    const label = input.taxRate > 0 ? `${formatPercent(input.taxRate)} tax` : 'No tax';
+  if (job.taxRate !== undefined) {
+    const label = job.taxRate > 0 ? `${formatPercent(job.taxRate)} tax` : 'No tax';
     chips.push({ icon: 'receipt-outline', label });
   }
   if (job.amountPaidMinor) {
@@ -46,11 +55,12 @@ export function DraftChips({ draft: { job, input } }: { draft: JobDraft }): Reac
   }
   if (chips.length === 0) return null;
 
+  const content = chips.map((chip) => <Chip key={chip.icon} size="large" {...chip} />);
+  if (!isSingleRow) return <View className="flex-row flex-wrap gap-2">{content}</View>;
+
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {chips.map((chip) => (
-        <Chip key={chip.icon} size="large" {...chip} />
-      ))}
-    </View>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 grow-0">
+      <View className="flex-row gap-2 px-4">{content}</View>
+    </ScrollView>
   );
 }

@@ -5,9 +5,7 @@ import { LineRow } from '@/components/lines/LineRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
-import { formatCount } from '@/domain/formatCount';
 import type { JobDraft } from '@/domain/jobDraft';
 import { formatMoney } from '@/domain/money';
 import { computeDocumentTotals } from '@/domain/totals';
@@ -34,21 +32,18 @@ export const DraftPreview = memo(function DraftPreview({
   const { locale } = useRegion();
   const { lines, notes } = draft.job;
   const { currency } = draft.input;
-  const total = formatMoney(computeDocumentTotals(draft.input).total, currency, locale);
+  const { total, taxTotal } = computeDocumentTotals(draft.input);
+  const totalText = formatMoney(total, currency, locale) + (taxTotal > 0 ? ' with tax' : '');
   const maxLineCount = isListening ? LISTENING_LINE_COUNT : TYPING_LINE_COUNT;
   const hiddenLineCount = Math.max(0, lines.length - maxLineCount);
+  const heading = hiddenLineCount > 0 ? `Last ${maxLineCount} of ${lines.length} lines` : title;
 
   return (
     <>
-      {lines.length > 0 && <SectionHeader title={title} value={total} />}
-      <DraftChips draft={draft} />
+      {lines.length > 0 && <SectionHeader title={heading} value={totalText} />}
+      <DraftChips draft={draft} isSingleRow={isListening} />
       {lines.length > 0 && (
         <RowGroup>
-          {hiddenLineCount > 0 && (
-            <Text variant="caption" tone="muted" className="px-4 py-1.5 text-center">
-              {formatCount(hiddenLineCount, 'earlier line')}
-            </Text>
-          )}
           {lines.slice(hiddenLineCount).map((line, index) => (
             // Keyed by position, so that a line fades in once and not at every new word.
             <Animated.View key={hiddenLineCount + index} entering={FadeIn}>

@@ -9,7 +9,7 @@ import type { DictationStore } from '@/store/dictationStore';
 
 const PLACEHOLDER = 'What did you do, and what did it cost?';
 /** Shared by the transcript and the input, so that no word moves when one replaces the other. */
-const TEXT_STYLE: TextStyle = { fontSize: 18, lineHeight: 28 };
+const TEXT_STYLE: TextStyle = { fontSize: 17, lineHeight: 26 };
 
 interface JobTextBoxProps {
   dictation: DictationStore;
@@ -52,14 +52,14 @@ export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement 
           <ScrollView
             ref={transcriptRef}
             nestedScrollEnabled
-            className="max-h-[140px]"
+            className="h-[106px]"
             onContentSizeChange={() => transcriptRef.current?.scrollToEnd()}
           >
             <Pressable
               role="button"
               accessibilityHint="Stops listening, so that you can edit the text"
               onPress={handleTranscriptPress}
-              className="min-h-28 px-4 py-3.5 active:opacity-70"
+              className="min-h-[106px] px-4 py-3.5 active:opacity-70"
             >
               <Text variant="field" tone={text ? 'default' : 'placeholder'} style={TEXT_STYLE}>
                 {text ? text.slice(0, interimIndex) : PLACEHOLDER}
@@ -81,7 +81,7 @@ export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement 
             onChangeText={setText}
             onFocus={handleFocus}
             onBlur={() => setIsFocused(false)}
-            className="max-h-[196px] min-h-28 px-4 py-3.5"
+            className="max-h-[184px] min-h-[106px] px-4 py-3.5"
             style={TEXT_STYLE}
           />
         )}

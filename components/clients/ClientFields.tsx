@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
+import { ContactFields } from '@/components/forms/ContactFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { ClientInput } from '@/domain/client';
 
@@ -8,7 +9,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientInput> }): Re
   const { control, setFocus, formState } = form;
 
   return (
-    <>
+    <FormProvider {...form}>
       <FormTextField
         control={control}
         name="name"
@@ -22,39 +23,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientInput> }): Re
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
       />
-      <FormTextField
-        control={control}
-        name="email"
-        label="Email"
-        placeholder="Optional"
-        keyboardType="email-address"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label="Phone"
-        placeholder="Optional"
-        keyboardType="phone-pad"
-        autoComplete="tel"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label="Address"
-        placeholder="Optional"
-        multiline
-        autoCapitalize="words"
-        autoComplete="street-address"
-      />
+      <ContactFields />
       <FormTextField
         control={control}
         name="notes"
@@ -63,6 +32,6 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientInput> }): Re
         hint="Only for you. Notes are never printed."
         multiline
       />
-    </>
+    </FormProvider>
   );
 }

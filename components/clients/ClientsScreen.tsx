@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useClientCount } from '@/hooks/clients/useClientQueries';
 
 import { ArchivedClientsLink } from './ArchivedClientsLink';
 import { ClientList } from './ClientList';
@@ -14,6 +15,8 @@ function openNewClient(): void {
 }
 
 export function ClientsScreen(): ReactElement {
+  const archivedCount = useClientCount(true);
+
   return (
     <Screen>
       <TabHeader
@@ -27,7 +30,7 @@ export function ClientsScreen(): ReactElement {
         emptyState={
           <EmptyState
             icon="people-outline"
-            title="No clients yet"
+            title={archivedCount ? 'No active clients' : 'No clients yet'}
             message="Add one here, or say their name with a job. You’ll see what each one owes you."
             action={{ label: 'Add a client', icon: 'add', onPress: openNewClient }}
           />

@@ -21,10 +21,12 @@ async function emitSpeech(page: Page, app: AppDriver, committedText: string, int
     },
     { committedText, interimText },
   );
+  await page.getByText(/with tax$/).waitFor();
 }
 
-function fillJobText(page: Page, text: string) {
-  return page.getByLabel('Job description').fill(text);
+async function fillJobText(page: Page, text: string) {
+  await page.getByLabel('Job description').fill(text);
+  await page.getByText(/with tax$|holds up to/).waitFor();
 }
 
 captureStates('capture', [

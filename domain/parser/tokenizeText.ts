@@ -103,11 +103,10 @@ function readTerm(tokens: Tokens, index: number): Span | undefined {
   return term && { end: term.end, meaning: { type: 'word' } };
 }
 
-/** Acronyms and models such as "5W-30" keep their capitals. */
-function lowerWord(token: Token): Token {
-  return ACRONYMS.has(token.key) || isNumeral(token)
-    ? token
-    : { ...token, text: token.text.toLowerCase() };
+/** Restores acronyms and models such as "5W-30" after text in capitals was lowered. */
+function restoreCapitals(token: Token): Token {
+  const isCode = ACRONYMS.has(token.key) || isNumeral(token);
+  return isCode ? { ...token, text: token.text.toUpperCase() } : token;
 }
 
 function removeHesitations(tokens: Tokens): Token[] {
@@ -120,12 +119,12 @@ function removeHesitations(tokens: Tokens): Token[] {
 
 /** Splits `text` into words and breaks. Numerals and symbols are words at this stage. */
 export function tokenizeText(text: string): Token[] {
-  const lexemes = splitLexemes(text.replace(LIST_MARKER, ''));
+  const isUpperCase = text === text.toUpperCase();
+  const lexemes = splitLexemes((isUpperCase ? text.toLowerCase() : text).replace(LIST_MARKER, ''));
   const words = mergeSpans(
     lexemes,
     (tokens, index) =>
       readCompound(tokens, index) ?? readAbbreviation(tokens, index) ?? readTerm(tokens, index),
   );
-  const isUpperCase = text === text.toUpperCase();
-  return removeHesitations(isUpperCase ? words.map(lowerWord) : words);
+  return removeHesitations(isUpperCase ? words.map(restoreCapitals) : words);
 }

@@ -20,7 +20,7 @@ import {
   PRICE_SUFFIXES,
   RATE_SIGNS,
 } from '@/domain/parser/vocabulary/prices';
-import { BILLING_NOUNS, CONTAINERS, UNITS } from '@/domain/parser/vocabulary/units';
+import { BILLING_NOUNS, CONTAINERS, COUNT_PREFIXES, UNITS } from '@/domain/parser/vocabulary/units';
 import { getNounClass, getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
 
 type Suffix = PhraseMatch<PriceTerms>;
@@ -87,7 +87,7 @@ function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
 function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
   const token = tokens[index];
   if (!canBePrice(token)) return undefined;
-  if (token.type === 'price' && getKey(tokens, index + 1) === 'x') {
+  if (token.type === 'price' && matchPhrase(COUNT_PREFIXES, tokens, index + 1)) {
     return { end: index + 1, meaning: { ...token, basis: 'rate' } };
   }
   const suffix =

@@ -1,7 +1,7 @@
 import type { LineEdit, TokenOf } from '@/domain/parser/token';
 import { getNounClass, getSingular } from '@/domain/parser/wordClass';
 
-import { classifyDescription } from './classifyKind';
+import { classifyDescription } from './classifyDescription';
 import { createReviewLine, type DraftLine } from './draftLine';
 
 /** Each edit scans every line, so a bound on their number keeps the stage linear. */

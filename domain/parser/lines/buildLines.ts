@@ -1,15 +1,13 @@
-import type { Token } from '@/domain/parser/token';
-import { ADJUSTMENT_WORDS, CONDITION_WORDS } from '@/domain/parser/vocabulary/statements';
+import type { LineKind } from '@/domain/lineItem';
+import type { Token, Tokens } from '@/domain/parser/token';
+import { CONDITION_WORDS } from '@/domain/parser/vocabulary/notes';
+import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
-import { isDuration } from '@/domain/parser/wordClass';
+import { getNounPhrase } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import {
-  classifyDescription,
-  classifyKind,
-  type DescriptionClass,
-  getContinuedClass,
-} from './classifyKind';
+import { classifyDescription } from './classifyDescription';
+import { classifyKinds } from './classifyKinds';
 import type { Clause } from './clause';
 import { describeClause, getSource } from './describeClause';
 import { createReviewLine, type DraftLine } from './draftLine';
@@ -20,27 +18,32 @@ function getDescription(clause: Clause, { token, unit }: BilledQuantity): string
   const description = describeClause(clause, token);
   if (DISTANCE_UNITS.has(unit)) return description || 'Mileage';
   if (!TIME_UNITS.has(unit)) return description;
+  // The client needs to see why 3 hours on site are billed as 6.
   const crew = clause.quantities.find(({ role }) => role === 'crew');
-  return (description || 'Labor') + (crew ? ` (crew of ${crew.value})` : '');
+  if (crew) return `${description || 'Labor'} (crew of ${crew.value})`;
+  if (clause.content.length > 0) return description;
+  return description ? `Labor (${description})` : 'Labor';
 }
 
-function findOmission(
-  { price, tokens, content }: Clause,
-  description: string,
-): ReviewReason | undefined {
-  if (!price && content[0]?.key === 'free') return undefined;
-  if (!price || price.basis === 'pending' || price.basis === 'repeated') return 'missingPrice';
+function lacksPrice({ price, content }: Clause): boolean {
+  if (!price) return content[0]?.key !== 'free';
+  return price.basis === 'pending' || price.basis === 'repeated';
+}
+
+/** True at a discount or payment that no statement reader understood, but not at "96% furnace". */
+function isAdjustment({ type, key }: Token, index: number, tokens: Tokens): boolean {
+  if (type !== 'percent') return ADJUSTMENT_WORDS.has(key);
+  return classifyDescription(getNounPhrase(tokens, index + 1)) !== 'goods';
+}
+
+function findClauseDoubt(clause: Clause, description: string): ReviewReason | undefined {
+  if (lacksPrice(clause)) return 'missingPrice';
   if (!description) return 'missingDescription';
-  if (tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
-  // A percentage before goods describes them: "96% furnace".
-  const isAdjustment = ({ type, key }: Token, index: number): boolean =>
-    type === 'percent'
-      ? classifyDescription(tokens.slice(index + 1, index + 4)) !== 'goods'
-      : ADJUSTMENT_WORDS.has(key);
-  return tokens.some(isAdjustment) ? 'chargeOrCredit' : undefined;
+  if (clause.tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
+  return clause.tokens.some(isAdjustment) ? 'chargeOrCredit' : undefined;
 }
 
-function buildLine(clause: Clause, currency: string, continuedClass?: DescriptionClass): DraftLine {
+function buildLine(clause: Clause, kind: LineKind, currency: string): DraftLine {
   const source = getSource(clause);
   const pricing = priceClause(clause, currency);
   if (!pricing) return createReviewLine(source, 'overLimit');
@@ -48,37 +51,21 @@ function buildLine(clause: Clause, currency: string, continuedClass?: Descriptio
   const { quantity, rateMinor, reviewReason } = pricing;
   const description = getDescription(clause, quantity);
   return {
-    kind: classifyKind(clause.tokens, quantity.unit, continuedClass),
+    kind,
     description: description || 'Item',
     quantity: quantity.value,
     unit: quantity.unit,
     rateMinor,
     taxable: true,
-    reviewReason: findOmission(clause, description) ?? reviewReason,
+    reviewReason: findClauseDoubt(clause, description) ?? reviewReason,
     sourceText: source.text,
     offset: source.offset,
     clause,
   };
 }
 
-/** Nearly every job has work in it. If no clause names any, the first unlisted noun does. */
-function getOpeningClass(clauses: readonly Clause[]): DescriptionClass | undefined {
-  const isWork = ({ tokens, quantities }: Clause): boolean =>
-    quantities.some(isDuration) || classifyDescription(tokens) === 'work';
-  return clauses[0]?.quantities.length || clauses.some(isWork) ? undefined : 'unlisted';
-}
-
 /** Builds one line from each clause. */
 export function buildLines(clauses: readonly Clause[], currency: string): DraftLine[] {
-  let continuedClass: DescriptionClass | undefined;
-  return clauses.map((clause, index) => {
-    const line = buildLine(
-      clause,
-      currency,
-      index === 0 ? getOpeningClass(clauses) : continuedClass,
-    );
-    continuedClass =
-      line.kind === 'material' ? undefined : (continuedClass ?? getContinuedClass(clause.content));
-    return line;
-  });
+  const kinds = classifyKinds(clauses);
+  return clauses.map((clause, index) => buildLine(clause, kinds[index] ?? 'other', currency));
 }

@@ -44,11 +44,16 @@ export function appendClause(clause: Clause, next: Clause): void {
   clause.hasNoteCue ||= next.hasNoteCue;
 }
 
+/** False for a quantity that is, or can be, a size or a crew. */
+export function isDefinite({ role }: Quantity): boolean {
+  return role !== 'size' && role !== 'possibleSize' && role !== 'crew';
+}
+
 export function isNote(clause: Clause): boolean {
   return clause.hasNoteCue && !clause.price && !isEmpty(clause);
 }
 
-function isEmpty({ content, quantities, price, hasPercent }: Clause): boolean {
+export function isEmpty({ content, quantities, price, hasPercent }: Clause): boolean {
   return content.length === 0 && quantities.length === 0 && !price && !hasPercent;
 }
 

@@ -12,12 +12,12 @@ import { CONNECTIVES, INTRODUCTORY_WORDS, PARTICLES } from '@/domain/parser/voca
 import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
 import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
 import {
+  getNounClass,
   getSingular,
   getVerb,
   isContent,
   isDuration,
   isFiller,
-  isWorkVerb,
 } from '@/domain/parser/wordClass';
 
 import type { Clause, Quantity } from './clause';
@@ -51,9 +51,8 @@ function findUnitNoun({ tokens, content }: Clause, count: Quantity | undefined):
     previous.type !== 'word' ||
     CONTAINERS.has(getSingular(noun.key)) ||
     (BILLING_NOUNS.has(getSingular(noun.key)) &&
-      isContent(previous) &&
-      !getVerb(previous.key) &&
-      !isWorkVerb(previous.key));
+      getNounClass(previous.key) &&
+      !getVerb(previous.key));
   return isUnit ? noun : undefined;
 }
 

@@ -4,8 +4,16 @@ import { DETERMINERS, QUALIFIERS, SUBJECTS } from '@/domain/parser/vocabulary/gr
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import { getNounClass, isContent, isDuration, isWorkVerb } from '@/domain/parser/wordClass';
 
-import { classifyDescription, type DescriptionClass } from './classifyKind';
-import { appendClause, type Clause, isGeneralRate, isNote, SEPARATORS } from './clause';
+import { classifyDescription, type DescriptionClass } from './classifyDescription';
+import {
+  appendClause,
+  type Clause,
+  isDefinite,
+  isEmpty,
+  isGeneralRate,
+  isNote,
+  SEPARATORS,
+} from './clause';
 import { describeClause } from './describeClause';
 import { isSavedDescription } from './savedPrices';
 
@@ -31,8 +39,7 @@ function hasDuration(clause: Clause): boolean {
 }
 
 function hasQuantity({ quantities }: Clause): boolean {
-  const role = quantities.at(-1)?.role;
-  return quantities.length > 0 && role !== 'size' && role !== 'possibleSize' && role !== 'crew';
+  return quantities.slice(-2).some(isDefinite);
 }
 
 /** True if `clause` opens like a new item: "and a wax ring", "and I fixed", "and 2 valves". */
@@ -109,7 +116,8 @@ function extendsDescription(clause: Clause, next: Clause): boolean {
 
 /** Words that no later price claimed: "$60 for stakes and ties", "2 hours at $85, fixed the sink". */
 function describesPricedClause(clause: Clause, next: Clause): boolean {
-  if (!clause.price || next.price || isNote(next) || hasQuantity(next)) return false;
+  if (!clause.price || next.price || isEmpty(next) || isNote(next) || hasQuantity(next))
+    return false;
   return !isDescribed(clause) || !isDescribed(next) || extendsDescription(clause, next);
 }
 

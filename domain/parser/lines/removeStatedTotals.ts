@@ -1,4 +1,5 @@
 import type { DocumentFields } from '@/domain/parser/token';
+import { tokenizeText } from '@/domain/parser/tokenizeText';
 import { TOTAL_WORDS } from '@/domain/parser/vocabulary/prices';
 import { computeDocumentTotals, computeLineAmount } from '@/domain/totals';
 
@@ -9,10 +10,7 @@ function isBarePrice({ reviewReason, clause }: DraftLine): boolean {
 }
 
 function hasTotalWord({ sourceText }: DraftLine): boolean {
-  return sourceText
-    .toLowerCase()
-    .split(/[ ,:]/)
-    .some((word) => TOTAL_WORDS.has(word));
+  return tokenizeText(sourceText).some(({ key }) => TOTAL_WORDS.has(key));
 }
 
 /** Returns each figure that a speaker could call the total. */

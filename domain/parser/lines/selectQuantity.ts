@@ -5,7 +5,7 @@ import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
 import { isContent, isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
-import type { Clause, Quantity } from './clause';
+import { type Clause, isDefinite, type Price, type Quantity } from './clause';
 
 export interface BilledQuantity {
   value: number;
@@ -20,26 +20,33 @@ const MIN_SIZED_ITEM_PRICE = 150;
 /** From this hourly rate up, a crew's rate more likely covers all of its members. */
 const MIN_HOURLY_CREW_RATE = 100;
 
-function findBilledToken({ tokens, quantities, price }: Clause): Quantity | undefined {
-  const candidates = quantities.filter(({ role }) => role !== 'crew');
-  const definite = candidates.filter(({ role }) => role !== 'size' && role !== 'possibleSize');
-  const hasPriceUnit = ({ unit }: Quantity): boolean =>
-    price?.unit !== undefined && (unit === price.unit || SHORT_UNITS[unit] === price.unit);
-  const evident =
+function hasUnit(quantity: Quantity, unit: LineUnit): boolean {
+  return quantity.unit === unit || SHORT_UNITS[quantity.unit] === unit;
+}
+
+/** A rate is for the quantity in its unit, else for the nearest one that can be billed. */
+function findRatedToken({ quantities }: Clause, price: Price): Quantity | undefined {
+  const definite = quantities.filter(isDefinite);
+  const hasPriceUnit = (quantity: Quantity): boolean =>
+    quantity.role !== 'crew' && price.unit !== undefined && hasUnit(quantity, price.unit);
+  return (
     definite.findLast(hasPriceUnit) ??
-    candidates.findLast(hasPriceUnit) ??
-    (price?.basis === 'rate'
-      ? definite.findLast(({ offset }) => offset < price.offset)
-      : undefined) ??
-    definite.findLast(isDuration);
-  if (evident) return evident;
-  if (price?.basis === 'rate')
-    return definite.at(-1) ?? quantities.findLast(({ role }) => role !== 'size');
-  // One price for a list is for no single count: "2 bedrooms and the hallway $900".
-  const isList = tokens.some(
-    ({ key }, index) => index > 1 && key === 'and' && DETERMINERS.has(getKey(tokens, index + 1)),
+    quantities.findLast(hasPriceUnit) ??
+    definite.findLast(({ offset }) => offset < price.offset) ??
+    quantities.findLast(({ role }) => role !== 'size')
   );
-  return definite.length === 1 && !isList ? definite[0] : undefined;
+}
+
+/** A total for a list is for none of its counts: "2 bedrooms and the hallway $900". */
+function findTotaledToken({ tokens, quantities }: Clause): Quantity | undefined {
+  const definite = quantities.filter(isDefinite);
+  const isList = tokens.some(
+    ({ key }, index) =>
+      key === 'and' && isContent(tokens[index - 1]) && DETERMINERS.has(getKey(tokens, index + 1)),
+  );
+  return (
+    definite.findLast(isDuration) ?? (definite.length === 1 && !isList ? definite[0] : undefined)
+  );
 }
 
 /** "$85 an hour" and "elbows at $2.40" need a quantity. "$40 a month" is for one month. */
@@ -48,13 +55,29 @@ function needsQuantity({ price, content }: Clause): boolean {
   return price?.basis === 'rate' && isPlural(content.at(-1)?.key ?? '');
 }
 
-function findDoubt(token: Quantity, { quantities, price }: Clause): ReviewReason | undefined {
+function readQuantity(token: Quantity, { tokens, quantities, price }: Clause): BilledQuantity {
+  const { value, unit } = token;
   const priceUnit = price?.unit ?? 'ea';
-  if (![token.unit, SHORT_UNITS[token.unit], 'ea'].includes(priceUnit)) return 'unitMismatch';
+  if (priceUnit !== 'ea' && !hasUnit(token, priceUnit)) {
+    // A count of no noun is in the unit of its rate: "3 @ $85/hr".
+    const isBareCount =
+      unit === 'ea' && token.role !== 'crew' && !isContent(tokens[tokens.indexOf(token) + 1]);
+    return isBareCount
+      ? { value, unit: priceUnit, token }
+      : { value, unit, token, reviewReason: 'unitMismatch' };
+  }
   const hasRival = quantities.some(
-    (other) => other.unit === token.unit && !other.role && other.value !== token.value,
+    (other) => !other.role && other.unit === unit && other.value !== value,
   );
-  return token.ambiguity || (hasRival && price?.basis === 'rate') ? 'ambiguousNumber' : undefined;
+  const isAmbiguous = token.ambiguity || (hasRival && price?.basis === 'rate');
+  return { value, unit, token, reviewReason: isAmbiguous ? 'ambiguousNumber' : undefined };
+}
+
+/** Returns the 4 of "4 visits, 2 hours each" or "4 rooms x 2 hours", else 1. */
+function getRepeatCount(token: Quantity, { tokens, quantities }: Clause): number {
+  const isFactor = token.role === 'perItem' || getKey(tokens, tokens.indexOf(token) - 1) === 'x';
+  const count = quantities.find((other) => other !== token && !other.role);
+  return isFactor && count ? count.value : 1;
 }
 
 function multiplyByCrew(
@@ -76,32 +99,25 @@ function multiplyByCrew(
 
 /** Chooses what the price of `clause` is for. Its other quantities belong to the description. */
 export function selectQuantity(clause: Clause): BilledQuantity {
-  const { tokens, quantities, price } = clause;
-  const token = findBilledToken(clause);
+  const { quantities, price } = clause;
+  const token = price?.basis === 'rate' ? findRatedToken(clause, price) : findTotaledToken(clause);
   if (!token) {
     const reviewReason = needsQuantity(clause) ? 'missingQuantity' : undefined;
     return { value: 1, unit: price?.unit ?? 'ea', reviewReason };
   }
   if (
     token.role === 'possibleSize' &&
-    !price?.unit &&
-    (price?.value ?? 0) >= MIN_SIZED_ITEM_PRICE
+    price &&
+    !price.unit &&
+    price.value >= MIN_SIZED_ITEM_PRICE
   ) {
     return { value: 1, unit: 'ea', reviewReason: 'ambiguousNumber' };
   }
 
-  // A count of no noun is in the rate's unit: "3 @ $85/hr".
-  const isBareCount =
-    token.unit === 'ea' && !isContent(tokens[tokens.indexOf(token) + 1]) && token.role !== 'crew';
-  const { value } = token;
-  const unit = isBareCount ? (price?.unit ?? 'ea') : token.unit;
-  const billed = { value, unit, token, reviewReason: findDoubt({ ...token, unit }, clause) };
+  const billed = {
+    ...readQuantity(token, clause),
+    value: token.value * getRepeatCount(token, clause),
+  };
   const crew = quantities.find(({ role }) => role === 'crew');
-  // "4 visits, 2 hours each" and "3 rooms x 2 hours" state a product.
-  const isFactor = token.role === 'perItem' || getKey(tokens, tokens.indexOf(token) - 1) === 'x';
-  const repeatCount = isFactor
-    ? quantities.find((other) => other !== token && !other.role)
-    : undefined;
-  const repeated = { ...billed, value: value * (repeatCount?.value ?? 1) };
-  return crew && isDuration(token) ? multiplyByCrew(repeated, crew, clause) : repeated;
+  return crew && isDuration(token) ? multiplyByCrew(billed, crew, clause) : billed;
 }

@@ -1,5 +1,6 @@
 import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
 import {
+  canBePrice,
   getKey,
   isAmount,
   skipWhile,
@@ -7,9 +8,11 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
+import { NET_TERMS } from '@/domain/parser/vocabulary/dates';
 import {
   LINE_EDITS,
   NAMED_REMOVALS,
+  SCOPE_JOINERS,
   SCOPE_PREFIXES,
   TAX_RATES,
 } from '@/domain/parser/vocabulary/statements';
@@ -21,21 +24,14 @@ const MAX_NAME_LENGTH = 6;
 
 /** Reads the words that name lines. Before a price, all but the first describe the next item. */
 function readLineNames(tokens: Tokens, start: number): PhraseMatch<string[]> | undefined {
-  const isNamePart = (token: Token, index: number): boolean =>
-    (isContent(token) || ['and', 'or', 'the', 'only'].includes(token.key)) &&
-    !matchPhrase(LINE_EDITS, tokens, index) &&
-    !matchPhrase(TAX_RATES, tokens, index);
   if (!isContent(tokens[start])) return undefined;
-  const wordsEnd = skipWhile(tokens, start, isNamePart, MAX_NAME_LENGTH);
-  const isItemNext = ['price', 'number'].includes(tokens[wordsEnd]?.type ?? '');
-  const end = isItemNext ? start + 1 : Math.max(wordsEnd, start + 1);
-  return {
-    value: tokens
-      .slice(start, end)
-      .filter(isContent)
-      .map(({ key }) => key),
-    end,
-  };
+  const isNamePart = (token: Token, index: number): boolean =>
+    (isContent(token) || SCOPE_JOINERS.has(token.key)) &&
+    ![LINE_EDITS, TAX_RATES, NET_TERMS].some((table) => matchPhrase<unknown>(table, tokens, index));
+  const wordsEnd = skipWhile(tokens, start + 1, isNamePart, MAX_NAME_LENGTH);
+  const end = canBePrice(tokens[wordsEnd]) ? start + 1 : wordsEnd;
+  const names = tokens.slice(start, end).filter(isContent);
+  return { value: names.map(({ key }) => key), end };
 }
 
 /** Reads "on the parts only" after a tax phrase. */

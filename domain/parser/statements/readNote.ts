@@ -1,11 +1,7 @@
 import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
 import { getKey, joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
-import {
-  NOTE_CUES,
-  NOTE_OPENERS,
-  NOTE_PREFIXES,
-  PAYMENT_TERMS,
-} from '@/domain/parser/vocabulary/statements';
+import { NOTE_CUES, NOTE_OPENERS, NOTE_PREFIXES } from '@/domain/parser/vocabulary/notes';
+import { PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
 
 import { createStatementSpan, matchStatement } from './statementSpan';
 

@@ -98,7 +98,7 @@ export const FREE_WORDS = createWordSet('free included');
 
 /** A price that has only these words repeats a sum and is not an item. */
 export const TOTAL_WORDS = createWordSet(
-  '= total subtotal altogether together balance owes owe owed everything comes',
+  '= total grandtotal subtotal altogether together balance owes owe owed everything comes',
 );
 
 /** Say what one price covers. They are neither items nor two items joined by "and". */

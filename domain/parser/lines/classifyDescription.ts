@@ -1,13 +1,11 @@
-import type { LineKind } from '@/domain/lineItem';
 import { getKey, isBoundary, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
 import { MODIFIERS } from '@/domain/parser/vocabulary/goods';
 import { CONNECTIVES, OBJECT_STARTS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
-import { CONTAINERS, DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
+import { CONTAINERS } from '@/domain/parser/vocabulary/units';
 import {
   ACTIVITY_SUFFIXES,
   MATERIAL_VERBS,
   PARTICIPLE_ADJECTIVES,
-  TREATMENT_VERBS,
 } from '@/domain/parser/vocabulary/work';
 import {
   getNounClass,
@@ -36,6 +34,7 @@ const CLASS_BY_NOUN: Record<NounClass, DescriptionClass> = {
   surface: 'surface',
 };
 
+/** True for a word that can name work or goods. */
 function isNamingWord(token: Token): boolean {
   const isVerb = getVerb(token.key)?.form === 'base' && !MATERIAL_VERBS.has(token.key);
   return token.type === 'word' && (isContent(token) || isVerb) && !/\d/.test(token.key);
@@ -46,7 +45,7 @@ function isPhraseWord(word: Token, previous: Token | undefined): boolean {
   return !isFiller(word) || CONNECTIVES.has(word.key);
 }
 
-/** Returns the keys of the phrase at `start`, which ends with its head: "oil filter" for the truck. */
+/** Returns the keys from `start` to the head noun: "oil filter" in "oil filter for the truck". */
 function getPhrase(tokens: Tokens, start: number): string[] {
   const isPart = (token: Token, index: number): boolean =>
     token.type === 'word'
@@ -94,12 +93,26 @@ function canBeWorkedOn(nounClass: NounClass | undefined): boolean {
 }
 
 function hasVerbBeforeHead(phrase: string[], headClass: NounClass | undefined): boolean {
+  if (!canBeWorkedOn(headClass)) return false;
   return phrase.slice(0, -1).some((key, index) => {
     if (MATERIAL_VERBS.has(key)) return index === 0 && headClass === 'surface';
     return getVerb(key) !== undefined && !PARTICIPLE_ADJECTIVES.has(key);
   });
 }
 
+/** True for "tear off" and "form and finish", but not for "pop up emitter" and "sand and salt". */
+function isCompoundVerb(
+  linkKey: string,
+  phrase: string[],
+  headClass: NounClass | undefined,
+): boolean {
+  const [first = '', second] = phrase;
+  if (PARTICLES.has(linkKey))
+    return !second || (headClass !== undefined && canBeWorkedOn(headClass));
+  return CONNECTIVES.has(linkKey) && phrase.slice(0, 2).every(getVerb) && !getNounClass(first);
+}
+
+/** A description is work if it has a verb. Otherwise its head noun decides. */
 export function classifyDescription(tokens: Tokens): DescriptionClass {
   if (tokens.some(({ type }) => type === 'qualifier')) return 'work';
   const wordIndex = tokens.findIndex(isNamingWord);
@@ -107,44 +120,14 @@ export function classifyDescription(tokens: Tokens): DescriptionClass {
 
   const phrase = getPhrase(tokens, wordIndex);
   const headClass = getHeadClass(phrase);
-  const isListedTerm = phrase.length === 2 && getNounClass(phrase.join('_')) !== undefined;
-  // "Shut off valve" is goods, but "tear off" and "break up concrete slab" are work.
-  const hasParticle =
-    PARTICLES.has(getKey(tokens, wordIndex + 1)) &&
-    (headClass !== undefined || phrase.length === 1);
-  const isVerbPair =
-    CONNECTIVES.has(getKey(tokens, wordIndex + 1)) &&
-    phrase.slice(0, 2).every(getVerb) &&
-    !getNounClass(phrase[0] ?? '');
+  const nounClass = headClass ? CLASS_BY_NOUN[headClass] : 'unlisted';
+  // These only look like verbs: "repair kit", "install parts".
+  if (headClass === 'generic' || (phrase.length === 2 && getNounClass(phrase.join('_'))))
+    return nounClass;
   const hasVerb =
-    isVerbPair ||
     hasOpeningVerb(tokens, wordIndex) ||
     takesObject(tokens, wordIndex) ||
-    (canBeWorkedOn(headClass) && (hasParticle || hasVerbBeforeHead(phrase, headClass)));
-  if (hasVerb && !isListedTerm && headClass !== 'generic') return 'work';
-  return headClass ? CLASS_BY_NOUN[headClass] : 'unlisted';
-}
-
-/** Returns the class of bare nouns that, after the work in `tokens`, are more of that work. */
-export function getContinuedClass(tokens: Tokens): DescriptionClass | undefined {
-  if (tokens.some(({ key }) => getNounClass(key) === 'professional')) return 'unlisted';
-  const isTreatment = ({ key }: Token): boolean =>
-    TREATMENT_VERBS.has(getVerb(getSingular(key))?.base ?? '');
-  return tokens.some(isTreatment) ? 'surface' : undefined;
-}
-
-export function classifyKind(
-  tokens: Tokens,
-  unit: string,
-  continuedClass: DescriptionClass | undefined,
-): LineKind {
-  const hasNoun = (nounClass: NounClass): boolean =>
-    tokens.some(({ key }) => getNounClass(key) === nounClass);
-  if (hasNoun('labor')) return 'labor';
-  const descriptionClass = classifyDescription(tokens);
-  if (unit === 'hr' || unit === 'day') {
-    return descriptionClass === 'fee' && hasNoun('rental') ? 'service' : 'labor';
-  }
-  if (TIME_UNITS.has(unit) || DISTANCE_UNITS.has(unit) || !tokens.some(isContent)) return 'service';
-  return ['work', 'fee', continuedClass].includes(descriptionClass) ? 'service' : 'material';
+    hasVerbBeforeHead(phrase, headClass) ||
+    isCompoundVerb(getKey(tokens, wordIndex + 1), phrase, headClass);
+  return hasVerb ? 'work' : nounClass;
 }

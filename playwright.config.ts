@@ -16,7 +16,11 @@ export default defineConfig({
     baseURL: APP_URL,
     actionTimeout: 15_000,
     locale: 'en-US',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Hinting widens text, which would then wrap differently than on a phone.
+      args: ['--font-render-hinting=none'],
+    },
     screenshot: 'only-on-failure',
   },
 });

@@ -18,7 +18,7 @@ body {
 .user-text { white-space: pre-wrap; unicode-bidi: plaintext; text-align: left; }
 .strong { font-weight: 600; }
 .muted { color: #5c5c5c; font-size: 12px; }
-.label { color: #5c5c5c; font-size: 10px; font-weight: 600; letter-spacing: 0.05em; text-transform: uppercase; margin-bottom: 5px; }
+.label { color: #5c5c5c; font-size: 10px; font-weight: 600; letter-spacing: 0.05em; text-transform: uppercase; margin-bottom: 5px; break-after: avoid; }
 
 header { display: flex; align-items: flex-start; }
 .logo { flex: none; max-width: 26%; max-height: 72px; margin-right: 16px; }
@@ -34,7 +34,7 @@ h1 { color: var(--accent); font-size: 36px; line-height: 1.1; letter-spacing: -0
 .highlight { flex: none; margin-left: 30px; padding: 13px 18px; border-radius: 12px; background: var(--tint); text-align: right; }
 .highlight-value { color: var(--accent); font-size: 24px; font-weight: 700; line-height: 1.25; letter-spacing: -0.01em; }
 
-.line { display: flex; padding: 11px 0; border-bottom: 1px solid #e6e6e6; }
+.line { display: flex; padding: 9px 0; border-bottom: 1px solid #e6e6e6; }
 .line-heading { padding: 0 0 6px; border-bottom: 2px solid var(--accent); break-after: avoid; }
 .unbroken { break-inside: avoid; }
 .description { flex: 1; min-width: 0; }

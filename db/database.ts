@@ -36,7 +36,7 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 }
 
 function createSession(connection: SqliteConnection): Session {
-  return drizzle(
+  const queryBuilder = drizzle(
     async (sql, parameters, method) => {
       const rows = await connection.executeStatement(sql, parameters);
       // For `get`, Drizzle expects the first row itself, or undefined.
@@ -46,6 +46,7 @@ function createSession(connection: SqliteConnection): Session {
     undefined,
     { casing: 'snake_case' },
   );
+  return Object.assign(queryBuilder, { connection });
 }
 
 function createDatabase(connection: SqliteConnection): Database {

@@ -1,10 +1,10 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import chunk from 'lodash/chunk';
-import mapValues from 'lodash/mapValues';
 
 import type { Session } from './session';
+import type { SqlValue } from './sqliteConnection';
 
 /** Keeps a statement on the widest table under SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 500;
@@ -13,19 +13,37 @@ export function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
   return chunk(items, MAX_ROWS_PER_STATEMENT);
 }
 
-/** Inserts `rows`, or overwrites every column of the rows that have the same `id`. */
-export async function upsertRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
+function buildUpsertSql(table: SQLiteTable, rowCount: number): string {
+  const columnNames = Object.keys(getTableColumns(table)).map((key) => `"${toSnakeCase(key)}"`);
+  const rowPlaceholders = `(${columnNames.map(() => '?').join()})`;
+  return `INSERT INTO "${getTableName(table)}" (${columnNames.join()})
+    VALUES ${Array(rowCount).fill(rowPlaceholders).join()}
+    ON CONFLICT DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
+}
+
+function listParameters(table: SQLiteTable, rows: readonly Record<string, unknown>[]): SqlValue[] {
+  const columns = Object.entries(getTableColumns(table));
+  return rows.flatMap((row) =>
+    columns.map(([key, column]) => {
+      const value = row[key] ?? null;
+      return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
+    }),
+  );
+}
+
+/**
+ * Inserts `rows`, or overwrites the rows that have the same primary key. An omitted column becomes
+ * NULL. It does not use Drizzle's insert builder, which takes most of the time of a large import.
+ */
+export async function upsertRows<Table extends SQLiteTable>(
   session: Session,
   table: Table,
   rows: readonly Table['$inferInsert'][],
 ): Promise<void> {
-  const set: Record<string, SQL> = mapValues(getTableColumns<SQLiteTable>(table), (_column, key) =>
-    sql.raw(`excluded."${toSnakeCase(key)}"`),
-  );
   for (const batch of splitIntoBatches(rows)) {
-    await session
-      .insert<SQLiteTable>(table)
-      .values(batch)
-      .onConflictDoUpdate({ target: table.id, set });
+    await session.connection.executeStatement(
+      buildUpsertSql(table, batch.length),
+      listParameters(table, batch),
+    );
   }
 }

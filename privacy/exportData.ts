@@ -1,7 +1,11 @@
 import { getProfile } from '@/db/businessProfile';
 import { isLiveClient, selectClients } from '@/db/clients';
 import type { Database } from '@/db/database';
-import { isLiveDocument, selectDocuments } from '@/db/documents/documentRows';
+import {
+  isLiveDocument,
+  listDocumentsWithoutLines,
+  selectDocuments,
+} from '@/db/documents/documentRows';
 import { listPresets } from '@/db/presets';
 import { getCalendarDate } from '@/domain/calendarDate';
 import { formatDocumentsCsv } from '@/domain/export/documentsCsv';
@@ -55,7 +59,7 @@ export async function writeCsvExport(
   locale: string,
   now: Date,
 ): Promise<SharedFile> {
-  const documents = await database.read((session) => selectDocuments(session, isLiveDocument));
+  const documents = await database.read(listDocumentsWithoutLines);
   const text = formatDocumentsCsv(documents, locale);
   return {
     uri: await files.writeCacheFile(`Saybill-documents-${getCalendarDate(now)}.csv`, text),

@@ -67,12 +67,6 @@ export function DeleteAllSheet({
             title="Deleted"
             subtitle={`${recordSummary}, your business profile, files and settings`}
           />
-          <ListRow
-            icon="checkmark"
-            iconTone="success"
-            title="Not affected"
-            subtitle="A Pro purchase. You can restore it, or cancel it in the store."
-          />
           {hasSyncedCopy && (
             <SwitchRow
               title="Also delete my synced copy"
@@ -82,6 +76,12 @@ export function DeleteAllSheet({
               disabled={isPending}
             />
           )}
+          <ListRow
+            icon="checkmark"
+            iconTone="success"
+            title="Not affected"
+            subtitle="A Pro purchase. You can restore it, or cancel it in the store."
+          />
         </RowGroup>
       </ConfirmSheet>
       <LocalOnlyDeletionSheet

@@ -52,7 +52,9 @@ export async function putDocuments(
   for (const documentIds of splitIntoBatches(documents.map(({ id }) => id))) {
     await session.delete(lineItemTable).where(inArray(lineItemTable.documentId, documentIds));
   }
-  for (const batch of splitIntoBatches(lineRows)) {
-    await session.insert(lineItemTable).values(batch);
-  }
+  await upsertRows(session, lineItemTable, lineRows);
+}
+
+export function listDocumentsWithoutLines(session: Session): Promise<Omit<Document, 'lines'>[]> {
+  return session.select().from(documentTable).where(isLiveDocument);
 }

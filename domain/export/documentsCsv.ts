@@ -7,6 +7,8 @@ import { DOCUMENT_TYPE_LABELS, STATUS_LABELS } from '../documentStatus';
 import { formatPlainAmount } from '../money';
 import { computeBalanceDue } from '../totals';
 
+type CsvDocument = Omit<Document, 'lines'>;
+
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -17,7 +19,7 @@ const NUMERIC_TEXT_PATTERN = /^\d[\d\s.,:/e-]*$/i;
 const PLAIN_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 
 /** Only a sent invoice is owed. */
-function computeAmountOwed(document: Document): number {
+function computeAmountOwed(document: CsvDocument): number {
   const isOwed = document.type === 'invoice' && document.status === 'sent';
   return isOwed ? computeBalanceDue(document) : 0;
 }
@@ -28,9 +30,9 @@ function escapeText(text = ''): string {
   return isConverted || FORMULA_PATTERN.test(text) ? `'${text}` : text;
 }
 
-type CellFormatter = (document: Document, decimalSeparator: string) => string;
+type CellFormatter = (document: CsvDocument, decimalSeparator: string) => string;
 
-function createAmountFormatter(getAmountMinor: (document: Document) => number): CellFormatter {
+function createAmountFormatter(getAmountMinor: (document: CsvDocument) => number): CellFormatter {
   return (document, decimalSeparator) =>
     formatPlainAmount(getAmountMinor(document), document.currency).replace('.', decimalSeparator);
 }
@@ -55,7 +57,7 @@ const COLUMNS: Record<string, CellFormatter> = {
 };
 
 /** One row for each document, oldest first, with the separators that `locale` uses. */
-export function formatDocumentsCsv(documents: readonly Document[], locale: string): string {
+export function formatDocumentsCsv(documents: readonly CsvDocument[], locale: string): string {
   const decimalSeparator = getDecimalSeparator(locale);
   const formatters = Object.values(COLUMNS);
   const rows = sortBy(documents, ['issueDate', 'createdAt']).map((document) =>

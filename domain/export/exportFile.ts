@@ -5,7 +5,6 @@ import { businessProfileSchema } from '../businessProfile';
 import { clientSchema } from '../client';
 import { documentFieldsSchema } from '../document';
 import { checkStoredDocument } from '../documentValidation';
-import { timestampSchema } from '../fieldSchemas';
 import { BYTES_PER_MEGABYTE } from '../formatByteCount';
 import { MAX_LOGO_BYTES } from '../limits';
 import { detectLogoMimeType } from '../logo';
@@ -23,6 +22,15 @@ const MAX_LOGO_BASE64_LENGTH = 4 * Math.ceil(MAX_LOGO_BYTES / 3);
 /** These describe a record's sync state on one installation, so they mean nothing on another. */
 const SYNC_FIELDS = { deleted: true, rev: true } as const;
 
+/** A JSON tool can rewrite a timestamp with another offset, precision or separator. */
+const instantSchema = z
+  .string()
+  .transform((text) => text.replace(' ', 'T'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString());
+
+const RECORD_TIMESTAMPS = { createdAt: instantSchema, updatedAt: instantSchema };
+
 /** The fields that every version has. */
 export const exportHeaderSchema = z.object({
   format: z.literal(EXPORT_FORMAT),
@@ -31,11 +39,18 @@ export const exportHeaderSchema = z.object({
 
 export const exportFileSchema = exportHeaderSchema.extend({
   version: z.literal(EXPORT_VERSION),
-  exportedAt: timestampSchema,
-  profile: businessProfileSchema.omit({ id: true, rev: true, logoUri: true, logoRemoteKey: true }),
-  clients: z.array(clientSchema.omit(SYNC_FIELDS)),
-  presets: z.array(presetSchema.omit(SYNC_FIELDS)),
-  documents: z.array(documentFieldsSchema.omit(SYNC_FIELDS).superRefine(checkStoredDocument)),
+  exportedAt: instantSchema,
+  profile: businessProfileSchema
+    .omit({ id: true, rev: true, logoUri: true, logoRemoteKey: true })
+    .extend({ updatedAt: instantSchema }),
+  clients: z.array(clientSchema.omit(SYNC_FIELDS).extend(RECORD_TIMESTAMPS)),
+  presets: z.array(presetSchema.omit(SYNC_FIELDS).extend(RECORD_TIMESTAMPS)),
+  documents: z.array(
+    documentFieldsSchema
+      .omit(SYNC_FIELDS)
+      .extend(RECORD_TIMESTAMPS)
+      .superRefine(checkStoredDocument),
+  ),
   logo: z
     .base64()
     .max(MAX_LOGO_BASE64_LENGTH)

@@ -1,7 +1,7 @@
 import type { DocumentType } from '../documentStatus';
 import { formatByteCount } from '../formatByteCount';
-import type { RecordCounts } from '../privacy/storedData';
 import { MAX_IMPORT_BYTES } from './exportFile';
+import type { RecordCounts } from '../privacy/storedData';
 
 export type ImportResult = { counts: RecordCounts } | { rejection: ImportRejection };
 

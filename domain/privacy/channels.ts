@@ -1,6 +1,6 @@
 // The four ways in which the app itself can send data, described for the current conditions.
-import { isSyncActive, type SyncSummary } from '../sync/syncStatus';
 import type { ChannelUsage, PrivacyPrefs } from './privacyPrefs';
+import { isSyncActive, type SyncSummary } from '../sync/syncStatus';
 
 export const CHANNEL_IDS = ['crashReports', 'ads', 'onlineSpeech', 'sync'] as const;
 export type ChannelId = (typeof CHANNEL_IDS)[number];

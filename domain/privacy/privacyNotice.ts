@@ -1,6 +1,6 @@
 import { DELETED_RECORD_RETENTION_DAYS } from '../retention';
-import { INACTIVE_ACCOUNT_RETENTION_MONTHS } from '../sync/limits';
 import { CHANNEL_DESCRIPTIONS, CHANNEL_IDS, type ChannelId } from './channels';
+import { INACTIVE_ACCOUNT_RETENTION_MONTHS } from '../sync/limits';
 
 export const BACKUP_STATEMENT =
   'Your documents are left out of iCloud and Android backups, and out of transfers to a new phone.';

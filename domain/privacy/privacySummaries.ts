@@ -1,11 +1,11 @@
 // The sentences of the Privacy screen that depend on the plan, the build or the phone.
-import { isSyncActive } from '../sync/syncStatus';
 import {
   CHANNEL_DESCRIPTIONS,
   CHANNEL_IDS,
   getChannelState,
   type PrivacyConditions,
 } from './channels';
+import { isSyncActive } from '../sync/syncStatus';
 
 export interface Headline {
   title: string;

@@ -59,6 +59,7 @@ describe('an accepted file', () => {
     ['Windows line endings', VERSION_1_EXPORT.replaceAll('\n', '\r\n')],
     ['reordered keys', JSON.stringify(Object.fromEntries(Object.entries(EXPORTED).reverse()))],
     ['escaped accents', VERSION_1_EXPORT.replaceAll('é', '\\u00e9')],
+    ['local timestamps', VERSION_1_EXPORT.replaceAll('T12:00:00.000Z', ' 17:30:00+05:30')],
     ['an unknown key', editExport('remarks', 'checked')],
     ['a revision', editExport('documents[0].rev', 7)],
     ['a deleted flag', editExport('clients[0].deleted', true)],

@@ -9,6 +9,6 @@ export interface AdService {
   isLoaded(): boolean;
   /** Calls `listener` whenever `isLoaded()` changes. Returns the unsubscribe function. */
   onLoaded(listener: () => void): () => void;
-  /** Shows and consumes the loaded ad. */
+  /** Shows the loaded ad. `isLoaded()` is false as soon as this is called. */
   show(): Promise<{ completed: boolean }>;
 }

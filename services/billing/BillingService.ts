@@ -22,6 +22,7 @@ export class BillingError extends Error {
 /** The store's own billing. Every method rejects with a `BillingError`. */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
+  /** Resolves with `isPro: false` while the payment is pending. */
   purchase(productId: string): Promise<StoreEntitlement>;
   restore(): Promise<StoreEntitlement>;
   getEntitlement(): Promise<StoreEntitlement>;

@@ -33,7 +33,6 @@ function readTokens(text: string, context: ParserContext): Tokens {
   tokens = markDescriptors(tokens);
   tokens = applyCorrections(tokens);
   tokens = extractStatements(tokens, context);
-
   return resolveNumbers(tokens);
 }
 

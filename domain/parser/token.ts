@@ -91,6 +91,11 @@ export function getKey(tokens: Tokens, index: number): string {
   return tokens[index]?.key ?? '';
 }
 
+/** Returns the index after `key` if it is at `index`, else `index`. */
+export function skipKey(tokens: Tokens, index: number, key: string): number {
+  return getKey(tokens, index) === key ? index + 1 : index;
+}
+
 export function isAmount(token: Token | undefined): token is AmountToken {
   return token !== undefined && 'value' in token;
 }

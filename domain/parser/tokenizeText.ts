@@ -25,7 +25,7 @@ import { UNITS } from './vocabulary/units';
 const LIST_MARKER = /^[ \t]*(?:\d{1,3}[.)](?= )|[-*•–·>])/gm;
 const NUMERAL = /(?:\B\.)?\d+(?:[.,:/]\d+)*/;
 const LETTERS = /[\p{L}\p{M}]+(?:['’]\p{L}+)*/u;
-const LEXEME = new RegExp(`${NUMERAL.source}|${LETTERS.source}|\\n|\\S`, 'gu');
+const LEXEME = new RegExp(`${NUMERAL.source}|${LETTERS.source}|\\.+|\\n|\\S`, 'gu');
 const ALPHANUMERIC = /[\p{L}\d]/u;
 
 const SENTENCE_BREAKS = new Set('.!?;\n…|');
@@ -34,7 +34,7 @@ const MULTIPLICATION_SIGNS = new Set('×*');
 const MAX_COMPOUND_LENGTH = 16;
 
 function classifyLexeme(text: string, isSpaced: boolean): { type: 'word' | 'break'; key: string } {
-  if (SENTENCE_BREAKS.has(text)) return { type: 'break', key: '.' };
+  if (SENTENCE_BREAKS.has(text.charAt(0))) return { type: 'break', key: '.' };
   if (CLAUSE_BREAKS.has(text) || (text === '-' && isSpaced)) return { type: 'break', key: ',' };
   return { type: 'word', key: MULTIPLICATION_SIGNS.has(text) ? 'x' : createWordKey(text) };
 }
@@ -89,9 +89,10 @@ function isAmountExpression(parts: Tokens): boolean {
 
 /** Reads "tune-up", "5W-30" or "2x4s" as one word, so that its digits are never an amount. */
 function readCompound(tokens: Tokens, index: number): Span | undefined {
+  if (!continuesCompound(tokens, index + 1) || !ALPHANUMERIC.test(getKey(tokens, index)))
+    return undefined;
   const isPart = (_: Token, partIndex: number): boolean => continuesCompound(tokens, partIndex);
   const end = skipWhile(tokens, index + 1, isPart, MAX_COMPOUND_LENGTH);
-  if (end === index + 1 || !ALPHANUMERIC.test(tokens[index]?.text ?? '')) return undefined;
   if (isAmountExpression(tokens.slice(index, end))) return undefined;
   return { end, meaning: { type: 'word' } };
 }

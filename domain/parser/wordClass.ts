@@ -9,7 +9,7 @@ import {
   SUPPLIES,
   SURFACES,
 } from './vocabulary/goods';
-import { FUNCTION_WORDS, INTRODUCTORY_WORDS, LIGHT_WORDS } from './vocabulary/grammar';
+import { CONNECTIVES, FUNCTION_WORDS, INTRODUCTORY_WORDS, LIGHT_WORDS } from './vocabulary/grammar';
 import { TIME_UNITS } from './vocabulary/units';
 import {
   FEE_NOUNS,
@@ -104,6 +104,16 @@ export function isTradeWord(key: string): boolean {
 /** True for a word that is trimmed from the ends of a description. */
 export function isFiller({ key }: Token): boolean {
   return FUNCTION_WORDS.has(key) || INTRODUCTORY_WORDS.has(key);
+}
+
+/** True for a word that does not end its clause. */
+export function isClauseWord({ type, key }: Token): boolean {
+  return type === 'word' && !CONNECTIVES.has(key);
+}
+
+/** True for the "at" or "is" between two parts of one item. */
+export function isLinkingWord(token: Token): boolean {
+  return isClauseWord(token) && isFiller(token);
 }
 
 /** True for a token that can describe an item by itself. */

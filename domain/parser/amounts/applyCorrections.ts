@@ -1,6 +1,7 @@
-import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
+import { matchPhrase } from '@/domain/parser/phrase';
 import {
   type AmountToken,
+  canBePrice,
   getKey,
   isAmount,
   isBoundary,
@@ -9,14 +10,13 @@ import {
   type Tokens,
 } from '@/domain/parser/token';
 import {
-  CONNECTIVES,
   CORRECTION_MARKERS,
   type CorrectionStrength,
   NAMED_CORRECTIONS,
   REJECTED_AMOUNTS,
 } from '@/domain/parser/vocabulary/grammar';
 import { LINE_EDITS } from '@/domain/parser/vocabulary/statements';
-import { getSingular, isContent, isEmptyWord } from '@/domain/parser/wordClass';
+import { getSingular, isClauseWord, isContent, isLinkingWord } from '@/domain/parser/wordClass';
 
 import { findCorrectedAmount } from './findCorrectedAmount';
 
@@ -34,21 +34,21 @@ const MAX_SUBJECT_LENGTH = 6;
 const MAX_AMOUNT_DISTANCE = 60;
 const MAX_WORD_DISTANCE = 4;
 
-function skipBreaks(tokens: Tokens, index: number): number {
-  return skipWhile(tokens, index, (token) => token.type === 'break', 3);
+function skipBreak(tokens: Tokens, index: number): number {
+  return tokens[index]?.type === 'break' ? index + 1 : index;
 }
 
 /** Reads a run of markers with their punctuation: ", no, wait, make that". */
 function readCue(tokens: Tokens, index: number): Cue | undefined {
   let cue: Cue | undefined;
   for (let markerCount = 0; markerCount < MAX_MARKER_COUNT; markerCount += 1) {
-    const start = skipBreaks(tokens, cue?.end ?? index);
+    const start = skipBreak(tokens, cue?.end ?? index);
     if (matchPhrase(NAMED_CORRECTIONS, tokens, start)) {
       return { end: start + 1, strength: 'strong', isRemoval: false };
     }
     const marker = matchPhrase(CORRECTION_MARKERS, tokens, start);
     if (!marker) break;
-    const end = skipBreaks(tokens, marker.end);
+    const end = skipBreak(tokens, marker.end);
     const isSetOff = isBoundary(tokens[start - 1]) && end > marker.end;
     cue = {
       end,
@@ -84,8 +84,7 @@ function applyRestatement(
     type === 'word' && originalKeys.has(getSingular(key));
   const end = skipWhile(tokens, start, isRepeated, original.length);
 
-  const isLink = (token: Token): boolean => isEmptyWord(token) && !CONNECTIVES.has(token.key);
-  const nextIndex = skipWhile(tokens, end, isLink, 2);
+  const nextIndex = skipWhile(tokens, end, isLinkingWord, 2);
   const [target, replacement] = [original.find(isAmount), tokens[nextIndex]];
   const isRestated =
     replacement?.type === 'price' || (replacement?.type === 'number' && nextIndex > start);
@@ -94,9 +93,14 @@ function applyRestatement(
   return nextIndex + 1;
 }
 
+/** In "faucet $120, no wait, toilet $150", the second item may replace the first. */
+function flagLastPrice(output: Token[]): void {
+  const last = output.at(-1);
+  if (canBePrice(last)) output[output.length - 1] = { ...last, ambiguity: 'value' };
+}
+
 function correctAmount(output: Token[], tokens: Tokens, cue: Cue): number | undefined {
-  const isSubjectWord = ({ type, key }: Token): boolean => type === 'word' && !CONNECTIVES.has(key);
-  const index = skipWhile(tokens, cue.end, isSubjectWord, MAX_SUBJECT_LENGTH);
+  const index = skipWhile(tokens, cue.end, isClauseWord, MAX_SUBJECT_LENGTH);
   const replacement = tokens[index];
   const subject = tokens.slice(cue.end, index).filter(isContent);
   if (!isAmount(replacement) || (cue.isRemoval && subject.length > 0)) return undefined;
@@ -104,6 +108,7 @@ function correctAmount(output: Token[], tokens: Tokens, cue: Cue): number | unde
   const earlier = output.slice(-MAX_AMOUNT_DISTANCE);
   const following = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH);
   const match = findCorrectedAmount(earlier, { replacement, subject, following });
+  if (!match && cue.strength === 'strong' && !cue.isRemoval) flagLastPrice(output);
   if (!match || (cue.strength === 'weak' && match.target !== output.at(-1))) return undefined;
   const { target, isCertain } = match;
   replaceAmount(output, target, isCertain ? replacement : { ...replacement, ambiguity: 'value' });
@@ -121,17 +126,24 @@ function correctWords(output: Token[], tokens: Tokens, cue: Cue): number | undef
   return cue.end;
 }
 
+/** Changes `output` by the correction at `index`, if there is one, and returns the index after it. */
+function applyCorrection(output: Token[], tokens: Tokens, index: number): number | undefined {
+  const cue = readCue(tokens, index);
+  if (!cue) return matchPhrase(REJECTED_AMOUNTS, tokens, index)?.end;
+  const startsSentence = getKey(tokens, index) === '.';
+  return (
+    correctAmount(output, tokens, cue) ??
+    (startsSentence ? undefined : correctWords(output, tokens, cue))
+  );
+}
+
 /** Rewrites each self-correction as if the speaker had said it right the first time. */
 export function applyCorrections(tokens: Tokens): Token[] {
   const output: Token[] = [];
   let correctionEnd = 0;
   tokens.forEach((token, index) => {
     if (index < correctionEnd) return;
-    const cue = readCue(tokens, index);
-    correctionEnd =
-      (cue && correctAmount(output, tokens, cue)) ??
-      (cue && token.key !== '.' ? correctWords(output, tokens, cue) : undefined) ??
-      skipPhrase(REJECTED_AMOUNTS, tokens, index);
+    correctionEnd = applyCorrection(output, tokens, index) ?? index;
     if (correctionEnd === index) output.push(token);
   });
   return output;

@@ -17,8 +17,8 @@ interface CorrectedAmount {
 /** A corrected value is rarely more than this factor away from the mistaken one. */
 const MAX_PLAUSIBLE_RATIO = 3;
 
-function getRatio(left: AmountToken, right: AmountToken): number {
-  return Math.max(left.value / right.value, right.value / left.value);
+function isSimilar(left: AmountToken, right: AmountToken): boolean {
+  return Math.max(left.value / right.value, right.value / left.value) <= MAX_PLAUSIBLE_RATIO;
 }
 
 function isSameWord(left: Token, right: Token): boolean {
@@ -33,19 +33,17 @@ function canReplace(replacement: AmountToken, target: Token): target is AmountTo
   return target.type === replacement.type || target.type === 'number';
 }
 
-/** A bare number corrects the quantity or the price, whichever it is closer to. */
-function selectClosest(
+/** A bare number corrects the quantity or the price, whichever is of a similar size. */
+function selectCandidate(
   candidates: AmountToken[],
   replacement: AmountToken,
 ): CorrectedAmount | undefined {
-  if (replacement.type !== 'number')
-    return candidates[0] && { target: candidates[0], isCertain: true };
-  const plausible = candidates.filter(
-    (candidate) => getRatio(candidate, replacement) <= MAX_PLAUSIBLE_RATIO,
-  );
-  const [target = candidates[0], rival] = plausible;
-  const isCertain = plausible.length === 1 || rival?.type === target?.type;
-  return target && { target, isCertain };
+  const [first] = candidates;
+  if (!first) return undefined;
+  if (replacement.type !== 'number') return { target: first, isCertain: true };
+  const [target, rival] = candidates.filter((candidate) => isSimilar(candidate, replacement));
+  if (!target) return { target: first, isCertain: false };
+  return { target, isCertain: !rival || rival.type === target.type };
 }
 
 /** Returns the amounts that follow the last mention of `subject`. */
@@ -59,34 +57,39 @@ function findAfterMention(earlier: Tokens, { subject, replacement }: Correction)
     .filter((token) => canReplace(replacement, token));
 }
 
+function findCountOfNouns(earlier: Tokens, nouns: Tokens): AmountToken | undefined {
+  const isNoun = (word: Token): boolean => nouns.some((noun) => isSameWord(word, noun));
+  return earlier.findLast(
+    (token, index): token is AmountToken =>
+      token.type === 'number' && getNounPhrase(earlier, index + 1).some(isNoun),
+  );
+}
+
+/** "Two, sorry, three hours" and "in 30 days, no, two weeks" correct the token before the cue. */
+function findFalseStart(earlier: Tokens, replacement: AmountToken): AmountToken | undefined {
+  const last = earlier.at(-1);
+  if (last?.type === 'number') return isSimilar(last, replacement) ? last : undefined;
+  return last?.type === 'quantity' ? last : undefined;
+}
+
 /** Finds the amount in `earlier` that a correction replaces. */
 export function findCorrectedAmount(
   earlier: Tokens,
   correction: Correction,
 ): CorrectedAmount | undefined {
   const { replacement, subject, following } = correction;
+  // An item has at most two amounts: its quantity and its price.
   if (subject.length > 0) {
-    return selectClosest(findAfterMention(earlier, correction).slice(0, 2), replacement);
+    return selectCandidate(findAfterMention(earlier, correction).slice(0, 2), replacement);
   }
 
   const nouns = replacement.type === 'number' ? getNounPhrase(following, 0) : [];
-  const sameNounCount = earlier.findLast(
-    (token, index): token is AmountToken =>
-      token.type === 'number' &&
-      getNounPhrase(earlier, index + 1).some((word) =>
-        nouns.some((noun) => isSameWord(word, noun)),
-      ),
-  );
-  if (sameNounCount) return { target: sameNounCount, isCertain: true };
+  const isQuantity = replacement.type === 'quantity' || nouns.some(({ key }) => isPlural(key));
+  const target =
+    findCountOfNouns(earlier, nouns) ??
+    (isQuantity ? findFalseStart(earlier, replacement) : undefined);
+  if (target) return { target, isCertain: true };
 
   const candidates = earlier.filter((token) => canReplace(replacement, token));
-  const last = earlier.at(-1);
-  const isCount = replacement.type === 'quantity' || nouns.some(({ key }) => isPlural(key));
-  // "Two, sorry, three hours" and "in 30 days, no, two weeks" correct the token before the cue.
-  const isFalseStart =
-    isCount &&
-    (last?.type === 'quantity' ||
-      (last?.type === 'number' && getRatio(last, replacement) <= MAX_PLAUSIBLE_RATIO));
-  if (isFalseStart) return { target: last, isCertain: true };
-  return selectClosest(candidates.slice(-2).reverse(), replacement);
+  return selectCandidate(candidates.slice(-2).reverse(), replacement);
 }

@@ -22,6 +22,7 @@ import { getNounPhrase, isContent } from '@/domain/parser/wordClass';
 
 const YEAR = /^(19[5-9]|20[0-4])\d$/;
 
+/** After a quantity, "at 85" is a rate whatever follows it. */
 function isHouseNumber(tokens: Tokens, index: number): boolean {
   if (tokens[index - 2]?.type === 'quantity') return false;
   const words = getNounPhrase(tokens, index + 1).slice(0, 4);
@@ -61,14 +62,13 @@ function findNumberFirstEnd(tokens: Tokens, index: number): number | undefined {
   return findDimensionEnd(tokens, index);
 }
 
+/** Tells "unit 12" from "condenser unit 2800". */
 function isPlaceLabel(tokens: Tokens, index: number): boolean {
   const key = getKey(tokens, index);
   const isOneDigit = tokens[index + 1]?.text.length === 1;
   if (!PLACE_LABELS.has(key) && !(SEQUENCE_LABELS.has(key) && isOneDigit)) return false;
-  const opensItem =
-    !isContent(tokens[index - 1]) &&
-    tokens[index + 2] !== undefined &&
-    getKey(tokens, index + 2) !== '.';
+  const endsSentence = ['', '.'].includes(getKey(tokens, index + 2));
+  const opensItem = !isContent(tokens[index - 1]) && !endsSentence;
   const hasPrice = tokens.slice(index + 2, index + 4).some((token) => token.type === 'price');
   return isOneDigit || opensItem || hasPrice || PREPOSITIONS.has(getKey(tokens, index - 1));
 }

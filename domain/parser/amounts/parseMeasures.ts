@@ -1,11 +1,11 @@
 import type { LineUnit } from '@/domain/lineItem';
 import { matchPhrase, type PhraseMatch, skipPhrase } from '@/domain/parser/phrase';
 import {
-  type Amount,
   getKey,
   isAmount,
   mergeSpans,
   type QuantityTerms,
+  skipKey,
   type Span,
   type Token,
   type Tokens,
@@ -22,30 +22,42 @@ import {
   TIME_UNITS,
   UNITS,
 } from '@/domain/parser/vocabulary/units';
-import { getNounClass, getNounPhrase, getSingular, isPlural } from '@/domain/parser/wordClass';
+import { getNounClass, getNounPhrase, getSingular } from '@/domain/parser/wordClass';
 
 import { isLikelyCount } from './numberContext';
 import { readFraction } from './readFraction';
+import type { Reading } from './readNumber';
 
 const MINUTES_PER_HOUR = 60;
+const PLURAL_UNIT = /s$|^feet$/;
 
-/** Reads the number before a unit, which can be implied ("an hour") or misheard ("for hours"). */
-function readMultiple(tokens: Tokens, index: number): (Amount & { end: number }) | undefined {
-  const token = tokens[index];
-  if (token?.type === 'number') {
-    const end = getKey(tokens, index + 1) === '-' ? index + 2 : index + 1;
-    return { value: token.value, ambiguity: token.ambiguity, end };
-  }
-  const homophone = NUMBER_HOMOPHONES.get(getKey(tokens, index));
-  const multiple = homophone
-    ? { value: homophone, end: index + 1 }
-    : (matchPhrase(IMPLIED_NUMBERS, tokens, index) ?? { value: 1, end: index });
-  const unit = matchPhrase(UNITS, tokens, multiple.end);
+/** Reads the "for" of "for hours", if the unit agrees with it in number. */
+function readMisheardNumber(tokens: Tokens, index: number): Reading | undefined {
+  const value = NUMBER_HOMOPHONES.get(getKey(tokens, index));
+  const unit = value && matchPhrase(UNITS, tokens, index + 1);
+  if (!value || !unit) return undefined;
+  const isPluralUnit = PLURAL_UNIT.test(getKey(tokens, unit.end - 1));
+  return (value === 1 ? !isPluralUnit : isPluralUnit) ? { value, end: index + 1 } : undefined;
+}
+
+/** Reads the one in "an hour", "a gallon of paint" and "hour and a half". */
+function readUnspokenOne(tokens: Tokens, index: number): Reading | undefined {
+  const end = skipPhrase(IMPLIED_NUMBERS, tokens, index);
+  const unit = matchPhrase(UNITS, tokens, end);
   if (!unit) return undefined;
-  if (homophone)
-    return isPlural(getKey(tokens, unit.end - 1)) === homophone > 1 ? multiple : undefined;
-  if (multiple.end === index) return readAddedFraction(tokens, unit.end) && multiple;
-  return TIME_UNITS.has(unit.value) || getKey(tokens, unit.end) === 'of' ? multiple : undefined;
+  const isMeasure =
+    end === index
+      ? readAddedFraction(tokens, unit.end) !== undefined
+      : TIME_UNITS.has(unit.value) || getKey(tokens, unit.end) === 'of';
+  return isMeasure ? { value: 1, end } : undefined;
+}
+
+/** Reads the number before a unit. */
+function readMultiple(tokens: Tokens, index: number): Reading | undefined {
+  const token = tokens[index];
+  if (token?.type !== 'number')
+    return readMisheardNumber(tokens, index) ?? readUnspokenOne(tokens, index);
+  return { value: token.value, ambiguity: token.ambiguity, end: skipKey(tokens, index + 1, '-') };
 }
 
 /** Reads the end of "an hour and a half". */
@@ -76,7 +88,7 @@ function getSizeRole(
 ): QuantityTerms['role'] {
   const [previous, number] = [tokens[start - 1], tokens[start]];
   const unitKey = getKey(tokens, end - 1);
-  if (number?.type !== 'number' || unit === 'ea' || /s$|^feet$/.test(unitKey)) return undefined;
+  if (number?.type !== 'number' || unit === 'ea' || PLURAL_UNIT.test(unitKey)) return undefined;
 
   const nouns = getNounPhrase(tokens, end).map(({ key }) => getSingular(key));
   const isSingular = number.value > 1 && SINGULAR_UNITS.has(unitKey);

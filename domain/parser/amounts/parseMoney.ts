@@ -1,5 +1,12 @@
 import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
-import { getKey, mergeSpans, type Span, type Token, type Tokens } from '@/domain/parser/token';
+import {
+  getKey,
+  mergeSpans,
+  skipKey,
+  type Span,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
 import { PREPOSITIONS } from '@/domain/parser/vocabulary/grammar';
 import {
   CENT_NAMES,
@@ -36,7 +43,7 @@ function readCurrencySuffix(tokens: Tokens, index: number): PhraseMatch<string> 
 
 /** Reads "and fifty cents", or the "fifty" of "a buck fifty" if it counts nothing. */
 function readCents(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
-  const centsIndex = getKey(tokens, index) === 'and' ? index + 1 : index;
+  const centsIndex = skipKey(tokens, index, 'and');
   const cents = tokens[centsIndex];
   if (cents?.type !== 'number' || cents.value >= 100) return undefined;
   const value = cents.value / 100;

@@ -2,7 +2,6 @@ import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
 import {
   canBePrice,
   getKey,
-  isAmount,
   isBoundary,
   mergeSpans,
   type PriceTerms,
@@ -11,7 +10,7 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
-import { ARTICLES, CONNECTIVES } from '@/domain/parser/vocabulary/grammar';
+import { ARTICLES } from '@/domain/parser/vocabulary/grammar';
 import {
   CREW_BASES,
   FREE_WORDS,
@@ -21,7 +20,7 @@ import {
   RATE_SIGNS,
 } from '@/domain/parser/vocabulary/prices';
 import { BILLING_NOUNS, CONTAINERS, COUNT_PREFIXES, UNITS } from '@/domain/parser/vocabulary/units';
-import { getNounClass, getSingular, isContent, isFiller } from '@/domain/parser/wordClass';
+import { getNounClass, getSingular, isContent, isLinkingWord } from '@/domain/parser/wordClass';
 
 type Suffix = PhraseMatch<PriceTerms>;
 
@@ -65,7 +64,6 @@ function readPerUnit(tokens: Tokens, priceIndex: number): Suffix | undefined {
 function readBareUnit(tokens: Tokens, priceIndex: number): Suffix | undefined {
   const unit = matchPhrase(UNITS, tokens, priceIndex + 1);
   if (!unit || unit.value === 'minute' || tokens[priceIndex]?.type !== 'price') return undefined;
-  if (isAmount(tokens[unit.end]) && unit.value === 'ea') return undefined;
   const isRate = RATE_SIGNS.has(getKey(tokens, priceIndex - 1)) || isBoundary(tokens[unit.end]);
   return isRate ? { value: { basis: 'rate', unit: unit.value }, end: unit.end } : undefined;
 }
@@ -76,8 +74,8 @@ function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
   if (!suffix || (suffix.value.basis === 'rate' && tokens[priceIndex]?.type === 'price')) {
     return suffix;
   }
-  const isLink = (token: Token): boolean => isFiller(token) && !CONNECTIVES.has(token.key);
-  const nextIndex = skipWhile(tokens, suffix.end, isLink, 2);
+
+  const nextIndex = skipWhile(tokens, suffix.end, isLinkingWord, 2);
   const next = tokens[nextIndex];
   const isPriceNext =
     next?.type === 'price' || (next?.type === 'number' && isBoundary(tokens[nextIndex + 1]));
@@ -87,6 +85,7 @@ function readBasisWord(tokens: Tokens, priceIndex: number): Suffix | undefined {
 function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
   const token = tokens[index];
   if (!canBePrice(token)) return undefined;
+  // The count in "$19 x 2" is a token of its own.
   if (token.type === 'price' && matchPhrase(COUNT_PREFIXES, tokens, index + 1)) {
     return { end: index + 1, meaning: { ...token, basis: 'rate' } };
   }

@@ -8,7 +8,7 @@ const WRITTEN_FRACTION = /^(\d)\/([2348])$/;
 /** Reads "½", "3/4", "half", "a half" or "three quarters". */
 export function readFraction(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
   const key = getKey(tokens, index);
-  const written = WRITTEN_FRACTION.exec(key);
+  const written = key.includes('/') && WRITTEN_FRACTION.exec(key);
   const value = written ? Number(written[1]) / Number(written[2]) : FRACTION_SYMBOLS.get(key);
   if (value !== undefined) return value < 1 ? { value, end: index + 1 } : undefined;
 

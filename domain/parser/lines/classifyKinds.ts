@@ -18,7 +18,8 @@ import { selectQuantity } from './selectQuantity';
 function getOpeningClass(clauses: readonly Clause[]): DescriptionClass | undefined {
   const isWork = ({ tokens, quantities }: Clause): boolean =>
     quantities.some(isDuration) || classifyDescription(tokens) === 'work';
-  return clauses[0]?.quantities.length || clauses.some(isWork) ? undefined : 'unlisted';
+  const isCounted = (clauses[0]?.quantities.length ?? 0) > 0;
+  return isCounted || clauses.some(isWork) ? undefined : 'unlisted';
 }
 
 /** Returns the class of bare nouns that, after the work of `clause`, are more of that work. */

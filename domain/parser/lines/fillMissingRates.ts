@@ -16,6 +16,17 @@ function fillFromSavedItems(line: DraftLine, savedLineItems: readonly SavedLineI
   return { ...line, kind, unit, rateMinor, taxable, reviewReason: 'savedPrice' };
 }
 
+function canShareRate(line: DraftLine, source: DraftLine): boolean {
+  const isSameLabor = TIME_UNITS.has(line.unit) && line.kind === 'labor' && source.kind === 'labor';
+  return isSameLabor || line.clause?.price?.basis === 'repeated';
+}
+
+function fillFromSource(line: DraftLine, source: DraftLine): DraftLine {
+  const isStated = line.clause?.price?.basis === 'repeated' || hasGeneralRate(source);
+  const reviewReason = isStated ? undefined : 'repeatedRate';
+  return { ...line, rateMinor: source.rateMinor, reviewReason };
+}
+
 /** Prices each unpriced line from a rate that the text states elsewhere, else from a saved item. */
 export function fillMissingRates(
   lines: readonly DraftLine[],
@@ -26,23 +37,15 @@ export function fillMissingRates(
   const sourcesByUnit = new Map(ratedLines.reverse().map((line) => [line.unit, line]));
   const usedSources = new Set<DraftLine>();
 
-  const filledLines = lines.map((line): DraftLine => {
+  const filledLines = lines.map((line) => {
     if (line.rateMinor > 0) sourcesByUnit.set(line.unit, line);
-    const basis = line.clause?.price?.basis;
-    if (line.reviewReason !== 'missingPrice' || basis === 'pending') return line;
+    if (line.reviewReason !== 'missingPrice' || line.clause?.price?.basis === 'pending')
+      return line;
 
     const source = sourcesByUnit.get(line.unit);
-    const isSameLabor =
-      TIME_UNITS.has(line.unit) && line.kind === 'labor' && source?.kind === 'labor';
-    if (!source || !(isSameLabor || basis === 'repeated'))
-      return fillFromSavedItems(line, savedLineItems);
+    if (!source || !canShareRate(line, source)) return fillFromSavedItems(line, savedLineItems);
     usedSources.add(source);
-    const isStated = basis === 'repeated' || hasGeneralRate(source);
-    return {
-      ...line,
-      rateMinor: source.rateMinor,
-      reviewReason: isStated ? undefined : 'repeatedRate',
-    };
+    return fillFromSource(line, source);
   });
   return filledLines.filter((line) => !(usedSources.has(line) && hasGeneralRate(line)));
 }

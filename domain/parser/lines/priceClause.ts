@@ -1,6 +1,5 @@
-import round from 'lodash/round';
-
 import { getCurrencyDecimals } from '@/domain/currency';
+import { scaleToInteger } from '@/domain/decimal';
 import { MAX_AMOUNT_MINOR, MAX_QUANTITY, QUANTITY_DECIMALS } from '@/domain/limits';
 import type { LineUnit } from '@/domain/lineItem';
 import { convertToMinorUnits } from '@/domain/parser/minorUnits';
@@ -35,7 +34,7 @@ const LOW_RATE_UNITS = new Set(['ft', 'sq ft', 'm', 'sq m', 'gal', 'L', 'lb', 'k
 
 /** Tolerates binary rounding error, which `hasAtMostDecimals` does not. */
 function fitsDecimals(value: number, decimals: number): boolean {
-  return Math.abs(round(value, decimals) - value) < 1e-9;
+  return Math.abs(scaleToInteger(value, decimals) / 10 ** decimals - value) < 1e-9;
 }
 
 /** Chooses between 450 and 4.50 for "four fifty". */
@@ -90,7 +89,7 @@ export function priceClause(clause: Clause, currency: string): Pricing | undefin
     ? applyPrice({ ...price, value: getPriceValue(price, stated.unit, tokens) }, stated, currency)
     : { quantity: stated, rateMinor: 0 };
 
-  const value = round(quantity.value, QUANTITY_DECIMALS);
+  const value = scaleToInteger(quantity.value, QUANTITY_DECIMALS) / 10 ** QUANTITY_DECIMALS;
   const isWithinLimits =
     value > 0 && value <= MAX_QUANTITY && value * rateMinor <= MAX_AMOUNT_MINOR;
   if (!isWithinLimits) return undefined;

@@ -9,16 +9,15 @@ interface SavedEntry {
   terms: ReadonlySet<string>;
 }
 
+function getStem(word: string): string {
+  const verb = getVerb(word);
+  return verb?.form === 'past' ? verb.base : getSingular(word);
+}
+
 /** Gives "Replaced the wax rings" and "Replace wax ring" the same terms. */
 function getTerms(description: string): Set<string> {
   const words = normalizeSearchText(description).split(/[ ,.()-]+/);
-  return new Set(
-    words
-      .filter((word) => word !== '' && !FUNCTION_WORDS.has(word))
-      .map((word) =>
-        getVerb(word)?.form === 'past' ? (getVerb(word)?.base ?? word) : getSingular(word),
-      ),
-  );
+  return new Set(words.filter((word) => word !== '' && !FUNCTION_WORDS.has(word)).map(getStem));
 }
 
 /** Each list keeps the order of `items`, which is newest first. */
@@ -31,7 +30,7 @@ const getEntriesByTerm = cacheByIdentity((items: readonly SavedLineItem[]) => {
   return entriesByTerm;
 });
 
-/** Returns the saved items whose descriptions have every term of `description`. */
+/** Returns the saved items whose descriptions have all of `terms`. */
 function findEntries(terms: ReadonlySet<string>, items: readonly SavedLineItem[]): SavedEntry[] {
   const [firstTerm = '', ...otherTerms] = terms;
   const entries = getEntriesByTerm(items).get(firstTerm) ?? [];

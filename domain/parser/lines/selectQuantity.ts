@@ -52,7 +52,7 @@ function findTotaledToken({ tokens, quantities }: Clause): Quantity | undefined 
 /** "$85 an hour" and "elbows at $2.40" need a quantity. "$40 a month" is for one month. */
 function needsQuantity({ price, content }: Clause): boolean {
   if (price?.unit) return price.unit !== 'month' && price.unit !== 'week';
-  return price?.basis === 'rate' && isPlural(content.at(-1)?.key ?? '');
+  return price?.basis === 'rate' && isPlural(content.at(-1)?.text.toLowerCase() ?? '');
 }
 
 function readQuantity(token: Quantity, { tokens, quantities, price }: Clause): BilledQuantity {

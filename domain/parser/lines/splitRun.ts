@@ -1,5 +1,5 @@
 // Finds where items end in text without punctuation. In the examples, "|" marks the cut.
-import { matchPhrase } from '@/domain/parser/phrase';
+import { skipPhrase } from '@/domain/parser/phrase';
 import { hasNoteCue } from '@/domain/parser/statements/readNote';
 import { getKey, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
 import {
@@ -13,6 +13,7 @@ import { NOTE_CUES } from '@/domain/parser/vocabulary/notes';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import {
   getNounClass,
+  getNounPhrase,
   getVerb,
   isContent,
   isDuration,
@@ -21,6 +22,21 @@ import {
 } from '@/domain/parser/wordClass';
 
 import { classifyDescription } from './classifyDescription';
+
+/** A bound on each search ahead keeps the stage linear. */
+const MAX_SEARCH_LENGTH = 24;
+
+/** Returns the first index from `start` to before `end` at which `isMatch` holds. */
+function findAhead(
+  start: number,
+  end: number,
+  isMatch: (index: number) => boolean,
+): number | undefined {
+  for (let index = start; index < Math.min(end, start + MAX_SEARCH_LENGTH); index += 1) {
+    if (isMatch(index)) return index;
+  }
+  return undefined;
+}
 
 /** True if the token at `index` cannot continue the phrase before it. */
 function startsItem(run: Tokens, index: number): boolean {
@@ -37,12 +53,7 @@ function startsItem(run: Tokens, index: number): boolean {
 }
 
 function findItemStart(run: Tokens, start: number, end: number): number | undefined {
-  const index = skipWhile(run, start, (_, candidate) => !startsItem(run, candidate), end - start);
-  return index < end ? index : undefined;
-}
-
-function isMeasure(token: Token): boolean {
-  return token.type === 'quantity' && token.unit !== 'ea' && token.role !== 'size';
+  return findAhead(start, end, (index) => startsItem(run, index));
 }
 
 function findPrice(run: Tokens, start: number): number {
@@ -50,46 +61,55 @@ function findPrice(run: Tokens, start: number): number {
 }
 
 /** Ends the quantity of the previous item's rate: "we put in 14 | labor was $700". */
-function findLateQuantityEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
-  const end = skipWhile(run, start, (token) => token.type !== 'quantity', priceIndex - start) + 1;
-  const quantity = run[end - 1];
-  if (quantity?.type !== 'quantity' || quantity.role !== 'afterRate') return undefined;
+function findLateQuantityEnd(run: Tokens, quantityEnd: number, priceIndex: number): number {
   // "11 hours on the sunroom | paint was $126" goes on to describe the work.
-  const nextKey = getKey(run, end);
+  const nextKey = getKey(run, quantityEnd);
   const isDescribed =
     getVerb(nextKey)?.form === 'gerund' || (PREPOSITIONS.has(nextKey) && nextKey !== 'of');
-  return isDescribed ? (findItemStart(run, end, priceIndex) ?? priceIndex - 1) : end;
+  return isDescribed
+    ? (findItemStart(run, quantityEnd, priceIndex) ?? priceIndex - 1)
+    : quantityEnd;
 }
 
 /** Ends a note before the next item: "customer supplied the faucet | installed it for $120". */
 function findNoteEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
-  const isBeforeCue = (_: Token, index: number): boolean => !matchPhrase(NOTE_CUES, run, index);
-  const cue = matchPhrase(NOTE_CUES, run, skipWhile(run, start, isBeforeCue, priceIndex - start));
-  return cue && findItemStart(run, cue.end, priceIndex);
+  const cueIndex = findAhead(
+    start,
+    priceIndex,
+    (index) => skipPhrase(NOTE_CUES, run, index) > index,
+  );
+  if (cueIndex === undefined) return undefined;
+  return findItemStart(run, skipPhrase(NOTE_CUES, run, cueIndex), priceIndex);
 }
 
-/** Ends a measure that the next price is not for: "3 hours | the ladder was $229". */
-function findUnpricedMeasureEnd(
-  run: Tokens,
-  start: number,
-  priceIndex: number,
-): number | undefined {
-  const measureIndex = skipWhile(run, start, (token) => !isMeasure(token), priceIndex - start);
-  const [measure, next, price] = [run[measureIndex], run[measureIndex + 1], run[priceIndex]];
-  if (measure?.type !== 'quantity' || price?.type !== 'price' || price.unit === measure.unit) {
-    return undefined;
-  }
-  if (next?.type === 'quantity' && next.unit === 'ea' && !next.role) return measureIndex + 1;
-  if (!isDuration(measure) || TIME_UNITS.has(price.unit ?? '')) return undefined;
+/** A count or a size is followed by its noun, so neither is the last part of an item. */
+function canEndItem(token: Token | undefined): boolean {
+  if (token?.type !== 'quantity') return false;
+  return token.role === 'afterRate' || (token.unit !== 'ea' && token.role !== 'size');
+}
 
-  const rest = run.slice(measureIndex + 1, priceIndex);
-  const isOtherItemNext =
-    isContent(next) &&
-    price.basis !== 'rate' &&
-    run.slice(start, measureIndex).some(isContent) &&
-    classifyDescription(rest) !== 'work' &&
-    getNounClass(getKey(run, priceIndex - 1)) !== 'rental';
-  return isOtherItemNext ? measureIndex + 1 : findItemStart(run, measureIndex + 1, priceIndex);
+/** True for "fix faucet 2 hours | valve $45", but not for "excavator 2 days rental $600". */
+function namesOtherItem(words: Tokens): boolean {
+  const isRental = getNounClass(words.at(-1)?.key ?? '') === 'rental';
+  return words.length > 0 && !isRental && classifyDescription(words) !== 'work';
+}
+
+/** Ends a quantity that the next price is not for: "3 hours | the ladder was $229". */
+function findQuantityEnd(run: Tokens, start: number, priceIndex: number): number | undefined {
+  const index = findAhead(start, priceIndex, (candidate) => canEndItem(run[candidate]));
+  if (index === undefined) return undefined;
+  const [quantity, next, price] = [run[index], run[index + 1], run[priceIndex]];
+  if (quantity?.type !== 'quantity' || price?.type !== 'price') return undefined;
+
+  const end = index + 1;
+  if (quantity.role === 'afterRate') return findLateQuantityEnd(run, end, priceIndex);
+  if (price.unit === quantity.unit || TIME_UNITS.has(price.unit ?? '')) return undefined;
+  if (next?.type === 'quantity' && next.unit === 'ea' && !next.role) return end;
+  if (!isDuration(quantity)) return undefined;
+  const isDescribed = run.slice(start, index).some(isContent);
+  const isItemNext =
+    isDescribed && price.basis !== 'rate' && namesOtherItem(getNounPhrase(run, end));
+  return isItemNext ? end : findItemStart(run, end, priceIndex);
 }
 
 /** An item usually ends at its price, unless its description follows: "$75 for the post". */
@@ -127,9 +147,8 @@ export function splitRun(run: Tokens): Token[][] {
     const end =
       priceIndex === run.length
         ? run.length
-        : (findLateQuantityEnd(run, start, priceIndex) ??
-          findNoteEnd(run, start, priceIndex) ??
-          findUnpricedMeasureEnd(run, start, priceIndex) ??
+        : (findNoteEnd(run, start, priceIndex) ??
+          findQuantityEnd(run, start, priceIndex) ??
           findPricedItemEnd(run, start, priceIndex));
     items.push(run.slice(start, end));
     start = end;

@@ -4,11 +4,10 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/domain/limits';
 import { matchPhrase } from '@/domain/parser/phrase';
 import {
   type DocumentFields,
-  getKey,
   isAmount,
   joinTokens,
   mergeSpans,
-  skipWhile,
+  skipKey,
   type Span,
   type Token,
   type Tokens,
@@ -35,7 +34,7 @@ function readClient(
   likelihood: Heading['name'],
   clients: Clients,
 ): ClientMatch | undefined {
-  const start = getKey(tokens, index) === 'the' ? index + 1 : index;
+  const start = skipKey(tokens, index, 'the');
   const findEnd = likelihood === 'likely' ? findLikelyNameEnd : findPossibleNameEnd;
   const end = findEnd(tokens, start, clients);
   const name = joinTokens(tokens.slice(index, end));
@@ -51,17 +50,26 @@ function readClient(
 function readOpeningName(tokens: Tokens, clients: Clients): Span | undefined {
   const client = readClient(tokens, 0, 'possible', clients);
   if (!client) return undefined;
-  const next = tokens[skipWhile(tokens, client.end, ({ key }) => key === ',', 1)];
+  const next = tokens[skipKey(tokens, client.end, ',')];
   if (isAmount(next) && !client.fields.clientId) return undefined;
   return createStatementSpan(client.end, { fields: client.fields });
 }
 
+function namesClient(token: Token): boolean {
+  return token.type === 'statement' && token.fields?.clientName !== undefined;
+}
+
+function isExplicit({ type, name }: Heading): boolean {
+  return type !== undefined || name === 'likely';
+}
+
+/** Only the first name is the client. */
 function mergeHeadings(
   words: Tokens,
   clients: Clients,
   isAccepted: (heading: Heading) => boolean,
 ): Token[] {
-  let hasClient = words.some((token) => token.type === 'statement' && token.fields?.clientName);
+  let hasClient = words.some(namesClient);
   let ignoredEnd = 0;
   return mergeSpans(words, (tokens, index) => {
     const match = index < ignoredEnd ? undefined : matchPhrase(HEADINGS, tokens, index);
@@ -77,13 +85,11 @@ function mergeHeadings(
   });
 }
 
-/** Merges the phrases that name the document type or the client into statements. */
+/** Merges the phrases that name the document type or the client, from the clearest cue down. */
 export function extractHeadings(words: Tokens, clients: Clients): Token[] {
-  // A client after "invoice" wins over an earlier name after a mere "for".
-  const explicit = mergeHeadings(words, clients, ({ type, name }) => !!type || name === 'likely');
-  const tokens = mergeHeadings(explicit, clients, () => true);
-  if (tokens.some((token) => token.type === 'statement' && token.fields?.clientName)) return tokens;
-  return mergeSpans(tokens, (_, index) =>
-    index === 0 ? readOpeningName(tokens, clients) : undefined,
-  );
+  const explicit = mergeHeadings(words, clients, isExplicit);
+  if (explicit.some(namesClient)) return explicit;
+  const cued = mergeHeadings(explicit, clients, () => true);
+  if (cued.some(namesClient)) return cued;
+  return mergeSpans(cued, (_, index) => (index === 0 ? readOpeningName(cued, clients) : undefined));
 }

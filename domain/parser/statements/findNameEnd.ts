@@ -3,6 +3,7 @@ import {
   getKey,
   isAmount,
   joinTokens,
+  skipKey,
   skipWhile,
   type Token,
   type Tokens,
@@ -24,7 +25,7 @@ import {
   isWorkVerb,
 } from '@/domain/parser/wordClass';
 
-import { type Clients, isSavedClientName } from './savedClients';
+import { canStartSavedName, type Clients, isSavedClientName } from './savedClients';
 
 const MAX_NAME_LENGTH = 8;
 const PERSONAL_NAME_LENGTH = 2;
@@ -47,7 +48,7 @@ function takeNameWords(
 }
 
 function countSavedNameWords(tokens: Tokens, start: number, clients: Clients): number {
-  if (clients.length === 0) return 0;
+  if (!canStartSavedName(tokens[start]?.text ?? '', clients)) return 0;
   const isPart = ({ type, key }: Token): boolean => type !== 'price' && key !== '.';
   const words = tokens.slice(start, skipWhile(tokens, start, isPart, MAX_NAME_LENGTH));
   const lastIndex = words.findLastIndex(
@@ -76,10 +77,10 @@ function countCapitalizedWords(tokens: Tokens, start: number): number {
 
 /** True if the amount at `index`, or after a comma there, has no description after it. */
 function needsDescription(tokens: Tokens, index: number): boolean {
-  const amountIndex = getKey(tokens, index) === ',' ? index + 1 : index;
+  const amountIndex = skipKey(tokens, index, ',');
   const [amount, next] = [tokens[amountIndex], tokens[amountIndex + 1]];
-  if (!isAmount(amount) || isDuration(amount) || next?.key === 'for' || next?.key === 'of')
-    return false;
+  const isDescribedNext = next?.key === 'for' || next?.key === 'of';
+  if (!isAmount(amount) || isDuration(amount) || isDescribedNext) return false;
   return amount.type === 'price' || !isContent(next);
 }
 

@@ -8,7 +8,14 @@ import { formatCalendarDate, parseCalendarDate } from '@/domain/calendarDate';
 import { MAX_DUE_DAYS } from '@/domain/limits';
 import type { LineUnit } from '@/domain/lineItem';
 import { matchPhrase, type PhraseMatch } from '@/domain/parser/phrase';
-import { getKey, isAmount, joinTokens, skipWhile, type Tokens } from '@/domain/parser/token';
+import {
+  getKey,
+  isAmount,
+  joinTokens,
+  skipKey,
+  skipWhile,
+  type Tokens,
+} from '@/domain/parser/token';
 import type { ParserContext } from '@/domain/parser/types';
 import { DATE_PHRASES, MONTH_REFERENCES, MONTHS, WEEKDAYS } from '@/domain/parser/vocabulary/dates';
 import { ORDINALS } from '@/domain/parser/vocabulary/numbers';
@@ -66,7 +73,7 @@ function readDatePhrase(
 function readDayNumber(tokens: Tokens, index: number): PhraseMatch<number> | undefined {
   const token = tokens[index];
   if (token?.type === 'number') {
-    const onesIndex = getKey(tokens, index + 1) === '-' ? index + 2 : index + 1;
+    const onesIndex = skipKey(tokens, index + 1, '-');
     const ones = ORDINALS.get(getKey(tokens, onesIndex));
     return { value: token.value + (ones ?? 0), end: ones ? onesIndex + 1 : index + 1 };
   }
@@ -92,12 +99,9 @@ function readMonthAndDay(
 
   const end = Math.max(day.end, monthIndex + 1);
   const year = tokens[skipLink(end)];
-  return year?.type === 'number' && /^20\d\d$/.test(String(year.value))
-    ? {
-        value: parseDateText(`${day.value} ${month} ${year.value}`, context),
-        end: skipLink(end) + 1,
-      }
-    : { value: parseDateText(`${day.value} ${month}`, context), end };
+  const hasYear = year?.type === 'number' && /^20\d\d$/.test(String(year.value));
+  const value = parseDateText(`${day.value} ${month} ${hasYear ? year.value : ''}`, context);
+  return { value, end: hasYear ? skipLink(end) + 1 : end };
 }
 
 /** Reads "the 15th" as the next such day. */

@@ -6,6 +6,7 @@ import type { ParserContext } from '@/domain/parser/types';
 import { DUE_PREFIXES, NET_TERMS } from '@/domain/parser/vocabulary/dates';
 
 import { addPeriod, type DateMatch, readDate } from './readDate';
+import { createStatementSpan } from './statementSpan';
 
 function readNetTerms(
   tokens: Tokens,
@@ -38,6 +39,5 @@ export function readDueDate(
   const date =
     readNetTerms(tokens, index, context) ?? (prefix && readDate(tokens, prefix.end, context));
   if (!date) return undefined;
-  const statement = createStatement(date.value, context.referenceDate);
-  return { end: date.end, meaning: { type: 'statement', ...statement } };
+  return createStatementSpan(date.end, createStatement(date.value, context.referenceDate));
 }

@@ -3,12 +3,14 @@ import {
   canBePrice,
   getKey,
   isAmount,
+  skipKey,
   skipWhile,
   type Span,
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
 import { NET_TERMS } from '@/domain/parser/vocabulary/dates';
+import { NEGATIONS } from '@/domain/parser/vocabulary/grammar';
 import {
   LINE_EDITS,
   NAMED_REMOVALS,
@@ -40,17 +42,12 @@ export function readScope(tokens: Tokens, index: number): PhraseMatch<string[]> 
   return prefix && readLineNames(tokens, prefix.end);
 }
 
-/** Reads "forget the permit". */
+/** Reads "forget the permit", but not "don't forget the permit, $50". */
 function readNamedRemoval(tokens: Tokens, index: number): Span | undefined {
   const prefix = matchPhrase(NAMED_REMOVALS, tokens, index);
-  const names = prefix && readLineNames(tokens, prefix.end);
-  if (
-    !names ||
-    isAmount(tokens[names.end]) ||
-    ['dont', 'not'].includes(getKey(tokens, index - 1))
-  ) {
-    return undefined;
-  }
+  if (!prefix || NEGATIONS.has(getKey(tokens, index - 1))) return undefined;
+  const names = readLineNames(tokens, prefix.end);
+  if (!names || isAmount(tokens[names.end])) return undefined;
   return createStatementSpan(names.end, { lineEdit: { action: 'remove', keys: names.value } });
 }
 
@@ -59,35 +56,27 @@ function readExemptSubject(tokens: Tokens, index: number, output: Tokens): Span 
   if (!isContent(tokens[index]) || isContent(output.at(-1))) return undefined;
   const verbIndex = index + getNounPhrase(tokens, index).length;
   const match = matchPhrase(LINE_EDITS, tokens, verbIndex);
-  if (
-    match?.value !== 'exemptFromTax' ||
-    !isAtItemStart(output) ||
-    tokens[match.end]?.type === 'price'
-  )
-    return undefined;
+  if (match?.value !== 'exemptFromTax' || !isAtItemStart(output)) return undefined;
+  // In "permit no tax $85", the subject is the description of a new item.
+  if (tokens[match.end]?.type === 'price') return undefined;
   const keys = tokens.slice(index, verbIndex).map(({ key }) => key);
   return createStatementSpan(match.end, { lineEdit: { action: 'exemptFromTax', keys } });
 }
 
+/** Reads "scratch that", "no tax on the permit" or "don't tax the labor". */
 function readEditPhrase(tokens: Tokens, index: number): Span | undefined {
   const match = matchPhrase(LINE_EDITS, tokens, index);
   if (!match) return undefined;
-  const action = match.value;
+  const { value: action, end } = match;
   if (action === 'remove') {
-    const remarkStart = skipWhile(tokens, match.end, ({ type }) => type === 'break', 1);
-    return createStatementSpan(skipRemark(tokens, remarkStart), { lineEdit: { action, keys: [] } });
+    return createStatementSpan(skipRemark(tokens, skipKey(tokens, end, ',')), {
+      lineEdit: { action, keys: [] },
+    });
   }
-  const scope =
-    readScope(tokens, match.end) ??
-    (action === 'limitTaxTo' || getKey(tokens, index) === 'dont'
-      ? readLineNames(
-          tokens,
-          skipWhile(tokens, match.end, ({ key }) => key === 'the', 1),
-        )
-      : undefined);
-  return createStatementSpan(scope?.end ?? match.end, {
-    lineEdit: { action, keys: scope?.value ?? [] },
-  });
+  const takesObject = action === 'limitTaxTo' || getKey(tokens, index) === 'dont';
+  const object = takesObject ? readLineNames(tokens, skipKey(tokens, end, 'the')) : undefined;
+  const scope = readScope(tokens, end) ?? object ?? { value: [], end };
+  return createStatementSpan(scope.end, { lineEdit: { action, keys: scope.value } });
 }
 
 /** Reads an instruction that removes lines or says which of them are taxed. */

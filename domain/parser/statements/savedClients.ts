@@ -7,6 +7,7 @@ export type Clients = ParserContext['clients'];
 type Client = Clients[number];
 
 interface ClientIndex {
+  firstWords: Set<string | undefined>;
   byFullName: Map<string, Client[]>;
   /** By the leading words of the name, and by its last word. */
   byShortName: Map<string, Client[]>;
@@ -19,9 +20,14 @@ function splitName(name: string): string[] {
 }
 
 const getClientIndex = cacheByIdentity((clients: Clients): ClientIndex => {
-  const index: ClientIndex = { byFullName: new Map(), byShortName: new Map() };
+  const index: ClientIndex = {
+    firstWords: new Set(),
+    byFullName: new Map(),
+    byShortName: new Map(),
+  };
   for (const client of clients) {
     const words = splitName(client.name);
+    index.firstWords.add(words[0]);
     appendToGroup(index.byFullName, words.join(' '), client);
     const untitled = words.filter((word) => !TITLES.has(word));
     const prefixes = untitled.map((_, wordIndex) => untitled.slice(0, wordIndex + 1).join(' '));
@@ -31,6 +37,10 @@ const getClientIndex = cacheByIdentity((clients: Clients): ClientIndex => {
   }
   return index;
 });
+
+export function canStartSavedName(word: string, clients: Clients): boolean {
+  return getClientIndex(clients).firstWords.has(splitName(word)[0]);
+}
 
 export function isSavedClientName(name: string, clients: Clients): boolean {
   return getClientIndex(clients).byFullName.has(splitName(name).join(' '));

@@ -13,8 +13,8 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
-import { CONNECTIVES, PREPOSITIONS, SUBJECTS } from '@/domain/parser/vocabulary/grammar';
-import { isEmptyWord } from '@/domain/parser/wordClass';
+import { PREPOSITIONS, SUBJECTS } from '@/domain/parser/vocabulary/grammar';
+import { isClauseWord, isEmptyWord } from '@/domain/parser/wordClass';
 
 const MAX_REMARK_LENGTH = 12;
 
@@ -64,7 +64,6 @@ export function skipRemark(
   remarkWords: ReadonlySet<string> = new Set(),
 ): number {
   const firstKey = getKey(tokens, start);
-  const isClauseWord = ({ type, key }: Token): boolean => type === 'word' && !CONNECTIVES.has(key);
   const end = skipWhile(tokens, start, isClauseWord, MAX_REMARK_LENGTH);
   if ((PREPOSITIONS.has(firstKey) || SUBJECTS.has(firstKey)) && !isAmount(tokens[end])) return end;
 

@@ -3,7 +3,7 @@ import type { ParsedJob } from '@/domain/parser/types';
 
 export interface Heading {
   type?: ParsedJob['type'];
-  /** `likely`: what follows is a name unless it looks like work. `possible`: only if it looks like a name. */
+  /** What follows is a name: `likely` unless it looks like work, `possible` if it looks like one. */
   name?: 'likely' | 'possible';
 }
 
@@ -14,6 +14,7 @@ const ESTIMATE = `${CREATE} estimate|quote|quotation|bid|proposal|quoting`;
 const RECIPIENT = 'is|it|this|that|goes? out? for|to? ,?';
 
 export const HEADINGS = createPhraseTable<Heading>([
+  // These mention a document without being a heading.
   [
     {},
     'free|original|previous|per|water|electric|utility|dump the? estimate|quote|invoice|bill',
@@ -22,6 +23,7 @@ export const HEADINGS = createPhraseTable<Heading>([
     'i|we|will|ill bill|estimate|invoice|quote',
     'off|on|to|of|from the|this bill|invoice',
   ],
+  [{ name: 'likely' }, 'bill to ,?'],
   [{ type: 'invoice', name: 'possible' }, `${INVOICE} ,|.`],
   [{ type: 'estimate', name: 'possible' }, `${ESTIMATE} ,|.`],
   [{ type: 'invoice', name: 'likely' }, `${INVOICE} ${RECIPIENT}`],

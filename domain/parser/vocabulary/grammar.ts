@@ -13,6 +13,8 @@ export const SUBJECTS = createWordSet(
   'i we he she they you ive weve im ill id theyve theyre hes shes',
 );
 
+export const NEGATIONS = createWordSet('dont not');
+
 /** Separate two items, or join two parts of one description. */
 export const CONNECTIVES = createWordSet('and & + plus also then but');
 

@@ -107,7 +107,7 @@ export const ROUND_TRIP_SUFFIXES = createPhraseSet('each way');
 export const COUNT_PREFIXES = createPhraseSet('qty|quantity ,|of|is?', 'x|times');
 
 export const DIMENSIONS = createPhraseSet(
-  '<number> by <number>|<quantity>|*',
+  '<number> by <number>|<quantity>|twos|threes|fours|sixes|eights|tens|twelves',
   '<number> x <number>',
   '<number> by|x <number> by|x <number>',
   // Counting aloud, or a code said digit by digit.

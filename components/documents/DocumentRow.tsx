@@ -47,7 +47,8 @@ export const DocumentRow = memo(function DocumentRow({
   const { width, fontScale } = useWindowDimensions();
 
   const status = getDisplayStatus(document, today);
-  const date = formatRowDate(document, locale, today);
+  // No-break spaces make the date wrap as a whole.
+  const date = formatRowDate(document, locale, today).replaceAll(' ', '\u00A0');
   const title = hideClient ? document.number : (document.clientName ?? 'No client');
   const subtitle = hideClient ? date : `${document.number} · ${date}`;
   const total = formatMoney(document.total, document.currency, locale);

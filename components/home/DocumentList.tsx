@@ -19,7 +19,6 @@ import { useToday } from '@/hooks/useClock';
 import { DocumentListHeader } from './DocumentListHeader';
 import { EmptyDocumentList } from './EmptyDocumentList';
 import { type DocumentListItem, groupByMonth } from './groupByMonth';
-import type { ListFilter } from './listFilter';
 import { useListFilter } from './useListFilter';
 
 interface DocumentListProps {
@@ -44,11 +43,7 @@ export function DocumentList({
   const documents = useDocumentList({ today, type, searchQuery, ...selection });
   const items = useMemo(() => groupByMonth(documents.items), [documents.items]);
 
-  function handleFilterChange(nextFilter: ListFilter): void {
-    // A search moves its field to the top of the content, which may be scrolled out of view.
-    if (nextFilter.searchQuery !== searchQuery) listRef.current?.scrollToTop({ animated: false });
-    setFilter(nextFilter);
-  }
+  const scrollToTop = useCallback(() => listRef.current?.scrollToTop({ animated: false }), []);
 
   const renderItem = useCallback(
     ({ item }: { item: DocumentListItem }) =>
@@ -82,13 +77,14 @@ export function DocumentList({
         <DocumentListHeader
           overview={overview}
           filter={filter}
-          onFilterChange={handleFilterChange}
+          onFilterChange={setFilter}
+          onSearchStart={scrollToTop}
           onDiscardDraftPress={onDiscardDraftPress}
         />
       }
       ListEmptyComponent={
         documents.status === 'success' ? (
-          <EmptyDocumentList filter={filter} onFilterChange={handleFilterChange} />
+          <EmptyDocumentList filter={filter} onFilterChange={setFilter} />
         ) : null
       }
       ListFooterComponent={

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
@@ -22,6 +23,8 @@ interface DocumentListHeaderProps {
   overview: HomeOverview;
   filter: ListFilter;
   onFilterChange: (filter: ListFilter) => void;
+  /** Called when the search field moves to the top of the list. */
+  onSearchStart: () => void;
   onDiscardDraftPress: (draft: UnsavedDraft) => void;
 }
 
@@ -29,11 +32,18 @@ export function DocumentListHeader({
   overview,
   filter,
   onFilterChange,
+  onSearchStart,
   onDiscardDraftPress,
 }: DocumentListHeaderProps): ReactElement {
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // The cards above the controls give way to filtered results, which must fit above the keyboard.
-  const isSearching = filter.searchQuery !== '';
+  const isSearching = filter.searchQuery !== '' || (isSearchFocused && isKeyboardVisible);
   const isFiltered = isSearching || filter.selection !== null;
+
+  useEffect(() => {
+    if (isSearching) onSearchStart();
+  }, [isSearching, onSearchStart]);
 
   return (
     <View className="gap-3 pt-1">
@@ -59,6 +69,7 @@ export function DocumentListHeader({
       <SearchField
         label="Search by client or number"
         value={filter.searchQuery}
+        onFocusChange={setIsSearchFocused}
         onChangeText={(searchQuery) => onFilterChange({ ...filter, searchQuery })}
       />
       {filter.selection && (

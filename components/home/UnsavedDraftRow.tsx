@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { UnsavedDraft } from '@/domain/unsavedDraft';
+import { useClient } from '@/hooks/useClient';
 
 import { describeDraft } from './describeDraft';
 
@@ -21,6 +22,9 @@ function resumeDraft({ documentId, content }: UnsavedDraft): void {
 
 export function UnsavedDraftRow({ draft, onDiscardPress }: UnsavedDraftRowProps): ReactElement {
   const { title, excerpt } = describeDraft(draft.content);
+  const { clientId } = draft.content.stage === 'capture' ? draft.content : draft.content.input;
+  const client = useClient(clientId).data;
+  const subtitle = client ? `${client.name} · ${excerpt}` : excerpt;
 
   return (
     <View className="flex-row items-center">
@@ -29,16 +33,16 @@ export function UnsavedDraftRow({ draft, onDiscardPress }: UnsavedDraftRowProps)
           icon={draft.content.stage === 'capture' ? 'mic-outline' : 'create-outline'}
           iconTone="accent"
           title={title}
-          subtitle={excerpt}
+          subtitle={subtitle}
           numberOfLines={2}
           showChevron={false}
-          accessibilityLabel={`Resume: ${title}, ${excerpt}`}
+          accessibilityLabel={`Resume: ${title}, ${subtitle}`}
           onPress={() => resumeDraft(draft)}
         />
       </View>
       <IconButton
         icon="trash-outline"
-        label={`Discard: ${title}, ${excerpt}`}
+        label={`Discard: ${title}, ${subtitle}`}
         variant="subtle"
         onPress={() => onDiscardPress(draft)}
       />

@@ -7,15 +7,14 @@ interface RowGroupItemProps {
   children: ReactNode;
 }
 
-/** One row of a virtualized list; consecutive items look like a single RowGroup. */
+/** One row of a virtualized list. Adjacent borders overlap, so the rows look like a RowGroup. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactElement {
   const topClassName = isFirst ? 'rounded-t-card' : 'rounded-t-none';
-  // Adjacent borders overlap, so a rounded list offset leaves no gap between two rows.
-  const bottomClassName = isLast ? 'rounded-b-card' : '-mb-px rounded-b-none';
+  const bottomClassName = isLast ? 'rounded-b-card' : 'rounded-b-none';
 
   return (
     <View
-      className={`overflow-hidden border border-border bg-surface ${topClassName} ${bottomClassName}`}
+      className={`-mb-px overflow-hidden border border-border bg-surface ${topClassName} ${bottomClassName}`}
     >
       {children}
     </View>

@@ -10,6 +10,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
   autoCapitalize?: 'none' | 'words';
 }
 
@@ -17,9 +18,15 @@ export function SearchField({
   label,
   value,
   onChangeText,
+  onFocusChange,
   autoCapitalize = 'none',
 }: SearchFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View
@@ -32,8 +39,8 @@ export function SearchField({
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         autoCapitalize={autoCapitalize}
         autoComplete="off"
         autoCorrect={false}

@@ -44,12 +44,12 @@ export const SheetPanel = memo(
           <View collapsable={false} className="px-4 py-2">
             <View className="mb-2 h-[5px] w-9 self-center rounded-full bg-border-strong" />
             <View className="min-h-11 flex-row items-center gap-3">
-              <View className="flex-1">
+              <View className="flex-1 py-1.5">
                 <Text role="heading" variant="heading" numberOfLines={3}>
                   {title}
                 </Text>
                 {Boolean(subtitle) && (
-                  <Text tone="muted" numberOfLines={2} className="pb-1">
+                  <Text tone="muted" numberOfLines={2}>
                     {subtitle}
                   </Text>
                 )}

@@ -9,7 +9,7 @@ import type { DraftContent } from '@/domain/unsavedDraft';
 import { buildDocumentInput, NOW } from '@/test/support/builders';
 import { pressButton } from '@/test/support/interactions';
 import { relaunchApp, renderApp } from '@/test/support/renderApp';
-import { readDocument } from '@/test/support/testDatabase';
+import { readDocument, seedClient } from '@/test/support/testDatabase';
 
 import { getListedNumbers, mockClockAndRouter, OVERDUE, renderHome } from './homeFixtures';
 
@@ -107,6 +107,18 @@ describe('unsaved drafts', () => {
     await pressButton(/^Resume/);
 
     expect(router.navigate).toHaveBeenCalledWith(`/documents/${input.id}`);
+  });
+
+  test('a draft names its client', async () => {
+    await renderApp({
+      async seed(database) {
+        const client = await seedClient(database, { name: 'Riverbend Gym' });
+        const input = buildDocumentInput({ clientId: client.id });
+        await seedDraft(database, { stage: 'editor', input }, input.id);
+      },
+    });
+
+    expect(await screen.findByText('Riverbend Gym · Fix kitchen faucet')).toBeOnTheScreen();
   });
 
   test('discarding one draft keeps the others', async () => {

@@ -11,7 +11,6 @@ interface CountRowProps {
   subtitle?: string;
   /** Undefined while it loads. */
   count: number | undefined;
-  onPress?: () => void;
 }
 
 export function CountRow({ count, ...rowProps }: CountRowProps): ReactElement {
@@ -22,7 +21,6 @@ export function CountRow({ count, ...rowProps }: CountRowProps): ReactElement {
     <ListRow
       {...rowProps}
       value={value}
-      showChevron={rowProps.onPress !== undefined}
       accessibilityLabel={[rowProps.title, value, rowProps.subtitle].filter(Boolean).join(', ')}
     />
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -25,12 +24,7 @@ export function StoredDataRows({ storedData }: { storedData: StoredData }): Reac
           title="Unsaved drafts"
           count={storedData.unsavedDraftCount}
         />
-        <CountRow
-          icon="chatbox-ellipses-outline"
-          title="Transcripts"
-          count={transcriptCount}
-          onPress={() => router.navigate('/privacy/voice')}
-        />
+        <CountRow icon="chatbox-ellipses-outline" title="Transcripts" count={transcriptCount} />
         <CountRow
           icon="trash-outline"
           title="Deleted items"

@@ -172,7 +172,7 @@ describe('Your voice', () => {
     await screen.findByText('Off until you allow online recognition');
     await navigateTo('/capture');
     await pressButton('Start listening');
-    await screen.findByText('Use online recognition?');
+    await screen.findByText('Voice needs online recognition');
     expect(services.speech.startedModes).toEqual([]);
   });
 

@@ -6,12 +6,14 @@ import type { Markup } from './html';
 const TEXT_COLOR = '#1c1c1c';
 
 // Rows are blocks and widths are percentages: WebKit splits table rows and rescales px in print.
+// These system fonts have tabular digits by default. `tabular-nums` would substitute glyphs that
+// PDF readers cannot copy or search as text.
 const LAYOUT_STYLES = `
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body {
   background: #fff; color: ${TEXT_COLOR}; overflow-wrap: anywhere;
-  font: 13px/1.45 -apple-system, Roboto, "Segoe UI", Inter, "Helvetica Neue", Arial, sans-serif;
+  font: 13px/1.45 "Helvetica Neue", Roboto, Arial, sans-serif;
 }
 @media screen { body { padding: ${PAGE_MARGIN_PT}pt; } }
 
@@ -38,7 +40,7 @@ h1 { color: var(--accent); font-size: 36px; line-height: 1.1; letter-spacing: -0
 .line-heading { padding: 0 0 6px; border-bottom: 2px solid var(--accent); break-after: avoid; }
 .unbroken { break-inside: avoid; }
 .description { flex: 1; min-width: 0; }
-.quantity, .rate, .amount { flex: none; padding-left: 12px; text-align: right; font-variant-numeric: tabular-nums; }
+.quantity, .rate, .amount { flex: none; padding-left: 12px; text-align: right; }
 .quantity { width: 14%; }
 .rate, .amount { min-width: 17%; white-space: nowrap; }
 

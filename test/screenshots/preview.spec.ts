@@ -25,7 +25,7 @@ captureStates('preview', [
   {
     name: 'business name',
     ...DRAFT_PREVIEW,
-    data: { ...TYPICAL_DATA, profile: {} },
+    data: { ...TYPICAL_DATA, profile: { name: '' } },
   },
   {
     name: 'estimate to check',

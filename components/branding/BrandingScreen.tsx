@@ -14,8 +14,7 @@ import { LogoCard } from './LogoCard';
 
 const LOCKED_MESSAGES = {
   free: 'Put your logo and your color on every invoice and estimate.',
-  lapsed:
-    'Pro has ended, so PDFs print in plain text. Your logo and color are kept for when you renew.',
+  lapsed: 'Pro has ended, so PDFs print in plain text. Renew to get your logo and color back.',
 };
 
 export function BrandingScreen(): ReactElement {

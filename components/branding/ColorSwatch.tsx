@@ -34,7 +34,7 @@ export function ColorSwatch({
         className={`h-12 w-12 rounded-full border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-transparent'}`}
       >
         <View
-          className="flex-1 items-center justify-center rounded-full border border-text/30"
+          className="flex-1 items-center justify-center rounded-full border-2 border-on-hero"
           style={{ backgroundColor: color }}
         >
           {visibleIcon && (

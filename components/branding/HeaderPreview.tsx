@@ -9,9 +9,10 @@ import { usePrintJob } from '@/hooks/preview/usePrintJob';
 import { useProfile } from '@/hooks/useProfile';
 
 import { PAPER_COLOR } from './paperColor';
+import { PaperFade } from './PaperFade';
 
-/** Crops the page below its first line. */
-const PREVIEW_ASPECT_RATIO = 2;
+/** Crops a page with a typical header below its total. */
+const PREVIEW_ASPECT_RATIO = 1.5;
 
 /** Shows the HTML that the PDF is printed from, so the two cannot differ. */
 export function HeaderPreview(): ReactElement {
@@ -30,9 +31,10 @@ export function HeaderPreview(): ReactElement {
         }}
       >
         {job && <HtmlViewer accessibilityLabel="Example invoice" html={job.html} />}
+        <PaperFade />
       </Surface>
       <Text variant="caption" tone="muted" className="text-center">
-        The top of your PDFs. Changes are saved as you go.
+        An example. Changes save as you go.
       </Text>
     </View>
   );

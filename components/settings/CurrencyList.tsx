@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -26,11 +26,18 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
   const { locale } = useRegion();
   const [query, setQuery] = useState('');
   const currencies = searchCurrencies(query, selectedCode);
+  const listRef = useRef<FlashListRef<Currency>>(null);
+
+  function handleQueryChange(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
 
   return (
     <>
-      <SearchField label="Search by name or code" value={query} onChangeText={setQuery} />
+      <SearchField label="Search by name or code" value={query} onChangeText={handleQueryChange} />
       <FlashList
+        ref={listRef}
         data={currencies}
         keyExtractor={({ code }) => code}
         keyboardShouldPersistTaps="handled"

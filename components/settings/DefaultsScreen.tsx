@@ -18,7 +18,7 @@ export function DefaultsScreen(): ReactElement {
       <FormSection
         icon="cash-outline"
         title="Currency and tax"
-        subtitle="For new documents only. Saved ones keep their own."
+        subtitle="Changes affect new documents only"
       >
         <Controller
           control={form.control}

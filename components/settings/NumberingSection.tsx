@@ -29,9 +29,7 @@ function useNumberExample({ form, type }: NumberingSectionProps): string {
   const isInUse = useIsNumberInUse(type, number);
 
   if (number === null) return 'A prefix, then a number that counts up';
-  return isInUse
-    ? `${number} is taken, so the next free number is used`
-    : `Your next ${type} is ${number}`;
+  return isInUse ? `${number} is taken and will be skipped` : `Your next ${type} is ${number}`;
 }
 
 export function NumberingSection({ form, type }: NumberingSectionProps): ReactElement {

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RestoreResultSheet } from '@/components/upgrade/RestoreResultSheet';
 import { useRegion } from '@/context/RuntimeContext';
-import { formatProPeriod } from '@/domain/plan';
+import { formatProPeriod, type PlanStatus } from '@/domain/plan';
 import { formatQuota } from '@/domain/quota';
 import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
 import { useRestorePurchase } from '@/hooks/billing/useRestorePurchase';
@@ -14,33 +14,30 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { useQuota } from '@/hooks/useQuota';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-function usePlanSummary(): { title: string; subtitle: string } {
+const PLAN_TITLES: Record<PlanStatus, string> = {
+  free: 'Upgrade to Pro',
+  pro: 'Saybill Pro',
+  lapsed: 'Renew Pro',
+};
+
+export function PlanRows(): ReactElement {
+  const colors = useThemeColors();
   const { locale } = useRegion();
   const planStatus = usePlanStatus();
   const entitlement = useEntitlement();
   const quota = useQuota();
-  const quotaText = quota ? formatQuota(quota) : '';
-
-  switch (planStatus) {
-    case 'pro':
-      return { title: 'Saybill Pro', subtitle: formatProPeriod(entitlement, locale) };
-    case 'lapsed':
-      return { title: 'Renew Pro', subtitle: `Pro has ended. ${quotaText}` };
-    case 'free':
-      return { title: 'Upgrade to Pro', subtitle: quotaText };
-  }
-}
-
-export function PlanRows(): ReactElement {
-  const colors = useThemeColors();
-  const planSummary = usePlanSummary();
   const { restorePurchase, isRestoring, result, clearResult } = useRestorePurchase();
 
   return (
     <>
       <RowGroup>
         <ListRow
-          {...planSummary}
+          title={PLAN_TITLES[planStatus]}
+          subtitle={
+            planStatus === 'pro'
+              ? formatProPeriod(entitlement, locale)
+              : quota && formatQuota(quota)
+          }
           icon="star"
           iconTone="accent"
           onPress={() => router.navigate('/upgrade')}

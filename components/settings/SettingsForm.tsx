@@ -13,6 +13,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ProfileChanges } from '@/domain/businessProfile';
 import { useSaveProfileForm } from '@/hooks/settings/useSaveProfileForm';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 interface SettingsFormProps<Values extends FieldValues, Output> {
   title: string;
@@ -30,6 +31,7 @@ export function SettingsForm<Values extends FieldValues, Output extends ProfileC
 }: SettingsFormProps<Values, Output>): ReactElement {
   const saveProfileForm = useSaveProfileForm(successMessage);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const runExclusive = useExclusiveAction();
   const guardRef = useRef<UnsavedChangesGuardHandle>(null);
 
   async function submitForm(): Promise<boolean> {
@@ -41,7 +43,7 @@ export function SettingsForm<Values extends FieldValues, Output extends ProfileC
   }
 
   async function handleSave(): Promise<void> {
-    if (!(await submitForm())) return;
+    if (!(await runExclusive(submitForm))) return;
     guardRef.current?.allowExit();
     navigateBack();
   }

@@ -62,6 +62,7 @@ export function ProductOffer({ purchase, disabled }: ProductOfferProps): ReactEl
       />
       <Text variant="caption" tone="muted" className="text-center">
         {getRenewalTerms(product)}
+        {'\n'}Sync doesn’t bring documents back after a reinstall or on a new phone.
       </Text>
     </>
   );

@@ -25,7 +25,7 @@ function usePlanMessage(reason: UpgradeReason): string {
     return `${formatProPeriod(entitlement, locale)}. You can change or cancel your plan in the store.`;
   }
   if (reason === 'quota') {
-    return `You’ve used your ${FREE_INVOICES_PER_MONTH} free invoices for ${month}. Your draft is kept.`;
+    return `You’ve used your ${FREE_INVOICES_PER_MONTH} free invoices for ${month}, and get ${FREE_INVOICES_PER_MONTH} more next month. Your draft is kept.`;
   }
   const planText =
     planStatus === 'lapsed' ? 'Pro has ended. Your work is kept.' : 'Estimates are always free.';

@@ -33,8 +33,8 @@ export function UpgradeScreen(): ReactElement {
       <StackHeader left="close" />
       <ScrollBody>
         <UpgradeHero reason={reason} />
-        <ProBenefits />
         {!areActionsPinned && actions}
+        <ProBenefits />
       </ScrollBody>
       {areActionsPinned && <BottomBar variant="plain">{actions}</BottomBar>}
     </Screen>

@@ -18,7 +18,7 @@ const FAILED = { tone: 'danger', icon: 'warning-outline' } as const;
 
 const UNAVAILABLE_NOTICE: StoreNotice = {
   title: 'The store isn’t available',
-  message: 'Pro can’t be bought or restored right now. Estimates and saved invoices work as usual.',
+  message: 'Pro can’t be bought or restored right now. The free plan works as usual.',
   tone: 'info',
   icon: 'bag-outline',
 };

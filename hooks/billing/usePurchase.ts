@@ -3,6 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useRuntime } from '@/context/RuntimeContext';
 import { refreshEntitlement } from '@/db/refreshEntitlement';
 import type { StoreFailure } from '@/domain/plan';
+import { checkFulfilled } from '@/hooks/checkFulfilled';
+import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 import { getStoreFailure } from './getStoreFailure';
 
@@ -16,12 +18,13 @@ export interface Purchase {
 
 export function usePurchase(): Purchase {
   const { database, services } = useRuntime();
-  const { mutate, isPending, data, error } = useMutation({
+  const runExclusive = useExclusiveAction();
+  const { mutateAsync, isPending, data, error } = useMutation({
     mutationFn: (productId: string) =>
       refreshEntitlement(database, () => services.billing.purchase(productId)),
   });
   return {
-    purchaseProduct: mutate,
+    purchaseProduct: (productId) => void runExclusive(() => checkFulfilled(mutateAsync(productId))),
     isPurchasing: isPending,
     isAwaitingPayment: data?.entitlement.isPro === false,
     failure: getStoreFailure(error),

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { useToast } from '@/components/ui/useToast';
 import { useRuntime } from '@/context/RuntimeContext';
@@ -13,8 +13,8 @@ interface RewardedAd {
 }
 
 /**
- * Requests an ad on mount and after each one is shown, so mount it only for a free user. The bonus
- * run is saved even if the caller has unmounted; `onReward` is called only if it has not.
+ * Requests an ad on mount, so mount it only for a free user. After an ad it requests the next one,
+ * unless it calls `onReward`. Once unmounted it does neither, but still saves the bonus run.
  */
 export function useRewardedAd(onReward?: () => void): RewardedAd {
   const { database, services } = useRuntime();
@@ -37,19 +37,18 @@ export function useRewardedAd(onReward?: () => void): RewardedAd {
     onError: () => showToast('Could not add the bonus invoice, try again', { tone: 'error' }),
   });
 
-  const loadAd = useEffectEvent(() => {
+  const loadAd = useCallback(() => {
     if (!ads.isLoaded() && ads.load()) recordChannelUse('ads');
-  });
-  useEffect(() => {
-    if (!isShowing) loadAd();
-  }, [isShowing]);
+  }, [ads, recordChannelUse]);
+  useEffect(loadAd, [loadAd]);
 
   function showAd(): void {
     // `show` consumes the ad synchronously, so the second press of a double tap stops here.
     if (!ads.isLoaded()) return;
     collectReward(ads.show(), {
-      onSuccess: (isRewarded) => {
-        if (isRewarded) onReward?.();
+      onSettled: (isRewarded) => {
+        if (isRewarded && onReward) onReward();
+        else loadAd();
       },
     });
   }

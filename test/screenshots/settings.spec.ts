@@ -19,7 +19,12 @@ async function submitInvalidForm(page: Page) {
 
 captureStates('settings', [
   { name: 'free', ...SETTINGS },
-  { name: 'pro', ...SETTINGS, plan: 'pro' },
+  {
+    name: 'pro',
+    ...SETTINGS,
+    plan: 'pro',
+    steps: (page) => page.getByText('Everything is synced').waitFor(),
+  },
   { name: 'lapsed', ...SETTINGS, plan: 'lapsed' },
   {
     name: 'restore found',

@@ -7,7 +7,7 @@ import { seedDocument } from '@/test/support/testDatabase';
 
 async function saveForm() {
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
 }
 
 describe('business profile', () => {

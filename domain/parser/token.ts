@@ -11,10 +11,10 @@ export interface Amount {
 
 export interface PriceTerms {
   /**
-   * `rate` multiplies a quantity and `total` covers it. `pending` ("price TBD") and `repeated`
-   * ("same rate") have no value of their own. Undefined when the text does not say.
+   * `rate` multiplies a quantity and `total` covers it. `free` ("no charge"), `pending` ("price
+   * TBD") and `repeated` ("same rate") have the value 0. Undefined when the text does not say.
    */
-  basis?: 'rate' | 'total' | 'pending' | 'repeated';
+  basis?: 'rate' | 'total' | 'free' | 'pending' | 'repeated';
   unit?: LineUnit;
   crewBasis?: 'person' | 'crew';
 }

@@ -1,5 +1,8 @@
-import { type AmountToken, isAmount, type Token, type Tokens } from '@/domain/parser/token';
-import { getNounPhrase, getSingular, isPlural } from '@/domain/parser/wordClass';
+import { isAtItemStart } from '@/domain/parser/statements/statementSpan';
+import { type AmountToken, getKey, isAmount, type Token, type Tokens } from '@/domain/parser/token';
+import { PARTICLES, PREPOSITIONS } from '@/domain/parser/vocabulary/grammar';
+import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
+import { getNounPhrase, getSingular, isContent, isPlural } from '@/domain/parser/wordClass';
 
 interface Correction {
   replacement: AmountToken;
@@ -57,6 +60,17 @@ function findAfterMention(earlier: Tokens, { subject, replacement }: Correction)
     .filter((token) => canReplace(replacement, token));
 }
 
+/** Once a new item is named, earlier ones are out of reach: "$120, the valve was actually $30". */
+function getCorrectableTokens(tokens: Tokens): Tokens {
+  const priceIndex = tokens.findLastIndex(({ type }) => type === 'price');
+  const rest = tokens.slice(priceIndex + 1);
+  const nextKey = getKey(rest, 0);
+  const describesPrice =
+    [PREPOSITIONS, PARTICLES, ADJUSTMENT_WORDS].some((words) => words.has(nextKey)) ||
+    isAtItemStart(tokens.slice(0, priceIndex));
+  return rest.some(isContent) && !describesPrice ? rest : tokens;
+}
+
 function findCountOfNouns(earlier: Tokens, nouns: Tokens): AmountToken | undefined {
   const isNoun = (word: Token): boolean => nouns.some((noun) => isSameWord(word, noun));
   return earlier.findLast(
@@ -72,17 +86,18 @@ function findFalseStart(earlier: Tokens, replacement: AmountToken): AmountToken 
   return last?.type === 'quantity' ? last : undefined;
 }
 
-/** Finds the amount in `earlier` that a correction replaces. */
+/** Finds the amount in `tokens` that a correction replaces. */
 export function findCorrectedAmount(
-  earlier: Tokens,
+  tokens: Tokens,
   correction: Correction,
 ): CorrectedAmount | undefined {
   const { replacement, subject, following } = correction;
   // An item has at most two amounts: its quantity and its price.
   if (subject.length > 0) {
-    return selectCandidate(findAfterMention(earlier, correction).slice(0, 2), replacement);
+    return selectCandidate(findAfterMention(tokens, correction).slice(0, 2), replacement);
   }
 
+  const earlier = getCorrectableTokens(tokens);
   const nouns = replacement.type === 'number' ? getNounPhrase(following, 0) : [];
   const isQuantity = replacement.type === 'quantity' || nouns.some(({ key }) => isPlural(key));
   const target =

@@ -104,7 +104,7 @@ function readPriceSubstitute(tokens: Tokens, index: number): Span | undefined {
   const match = matchPhrase(PRICE_SUBSTITUTES, tokens, index);
   if (match) return { end: match.end, meaning: { type: 'price', value: 0, basis: match.value } };
   if (!FREE_WORDS.has(getKey(tokens, index)) || isContent(tokens[index + 1])) return undefined;
-  return { end: index + 1, meaning: { type: 'price', value: 0, basis: 'total' } };
+  return { end: index + 1, meaning: { type: 'price', value: 0, basis: 'free' } };
 }
 
 /** Merges a price with the words after it that say what it covers: "each", "an hour", "total". */

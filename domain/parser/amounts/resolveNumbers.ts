@@ -15,8 +15,8 @@ import {
 import { MONTHS } from '@/domain/parser/vocabulary/dates';
 import { DETERMINERS, NUMBER_HOMOPHONES } from '@/domain/parser/vocabulary/grammar';
 import { PRICE_PREFIXES, RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
-import { COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
-import { getNounPhrase, isWorkVerb } from '@/domain/parser/wordClass';
+import { CONTAINERS, COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
+import { getNounPhrase, getSingular, isWorkVerb } from '@/domain/parser/wordClass';
 
 import {
   findUncountedRate,
@@ -62,6 +62,9 @@ function classifyNumber(
     return isCount ? count : price;
   }
   if (!belongsToNoun(number, context)) return price;
+  const isContainerSize =
+    getKey(tokens, index - 1) === 'of' && CONTAINERS.has(getSingular(getKey(tokens, index - 2)));
+  if (isContainerSize) return { ...count, role: 'size' };
   if (after === 'plural' || number.value === 1) return count;
   return { ...count, role: DETERMINERS.has(getKey(tokens, index - 1)) ? 'size' : 'possibleSize' };
 }

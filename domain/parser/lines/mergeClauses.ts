@@ -64,7 +64,7 @@ function continuesNote(clause: Clause, next: Clause): boolean {
 
 /** "$60 an hour, and it was 3 hours", "$45 each, and there are 12", "$89, waived". */
 function completesPrice(clause: Clause, next: Clause): boolean {
-  if (next.price) return next.price.value === 0 && !isDescribed(next) && !hasQuantity(next);
+  if (next.price) return next.price.basis === 'free' && !isDescribed(next) && !hasQuantity(next);
   if (isGeneralRate(clause) && isDescribed(next)) return false;
   if (next.quantities[0]?.role === 'afterRate') return true;
   if (hasQuantity(clause)) return next.quantities[0]?.role === 'perItem' && !isDescribed(next);

@@ -10,7 +10,7 @@ export interface Heading {
 const CREATE =
   'create|make|start|write|draft|prepare|generate|send|give|want|put? up|together? me|this|it|that? a|an|the? new|quick?';
 const INVOICE = `${CREATE} invoice|inv|bill`;
-const ESTIMATE = `${CREATE} estimate|quote|quotation|bid|proposal|quoting`;
+const ESTIMATE = `${CREATE} estimate|est|quote|quotation|bid|proposal|quoting`;
 const RECIPIENT = 'is|it|this|that|goes? out? for|to? ,?';
 
 export const HEADINGS = createPhraseTable<Heading>([
@@ -22,12 +22,13 @@ export const HEADINGS = createPhraseTable<Heading>([
     'this|the? estimate|quote is? good|valid|includes|covers|does|doesnt|expires|assumes|excludes',
     'i|we|will|ill bill|estimate|invoice|quote',
     'off|on|to|of|from the|this bill|invoice',
+    'the bill',
   ],
   [{ name: 'likely' }, 'bill to ,?'],
   [{ type: 'invoice', name: 'possible' }, `${INVOICE} ,|.`],
   [{ type: 'estimate', name: 'possible' }, `${ESTIMATE} ,|.`],
   [{ type: 'invoice', name: 'likely' }, `${INVOICE} ${RECIPIENT}`],
-  [{ type: 'estimate', name: 'likely' }, `${ESTIMATE} ${RECIPIENT}`, 'est for'],
+  [{ type: 'estimate', name: 'likely' }, `${ESTIMATE} ${RECIPIENT}`],
   [
     { name: 'likely' },
     'client|customer|clients|customers name? is|,',

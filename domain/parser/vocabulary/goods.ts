@@ -12,16 +12,16 @@ export const BULK_GOODS = createWordSet(`
   410a acid adhesive antifreeze asphalt backing bedding bleach cable casing cat5 cat6 caulk caulking
   cement chlorine cladding cleaner coating compost compound concrete conduit coolant coping copper
   crusher_run decking degreaser detergent dirt disinfectant drip_edge ducting dye edging emulsion
-  enamel epoxy fabric felt fencing fertilizer filler flashing floor_finish fluid foam freon fuel gas
-  glue granite gravel grout hardwood herbicide insulation killer lacquer laminate lime lining loam
-  lotion lubricant lumber marble mastic matting melt membrane mix molding mortar moulding mud mulch
-  netting oil oxide padding paint paneling paper paste pesticide pex pipe piping planking plaster
-  plastic plywood polyurethane porcelain powder primed_mdf primed_pine primed_trim primer putty pvc
-  quartz r134a r22 r410a rebar refrigerant remover resin rock romex salt sand sanded_grout sealant
-  sealer seed sheathing sheeting sheetrock shelving silicone skirting slurry soap sod soil solder
-  solution spackle spray stabilizer stain stone stone_dust straw tape thinner thinset topsoil
-  treated_lumber treated_wood tubing turf underlayment varnish vinyl wainscoting water wax
-  weather_stripping weatherstripping wire wood wrap
+  enamel epoxy fabric felt fencing fertilizer filler flashing floor_finish fluid foam food freon
+  fuel gas glue granite gravel grout hardwood herbicide insulation killer lacquer laminate lime
+  lining loam lotion lubricant lumber marble mastic matting melt membrane mix molding mortar
+  moulding mud mulch netting oil oxide padding paint paneling paper paste pesticide pex pipe piping
+  planking plaster plastic plywood polyurethane porcelain powder primed_mdf primed_pine primed_trim
+  primer putty pvc quartz r134a r22 r410a rebar refrigerant remover resin rock romex salt sand
+  sanded_grout sealant sealer seed sheathing sheeting sheetrock shelving silicone skirting slurry
+  soap sod soil solder solution spackle spray stabilizer stain stone stone_dust straw tape thinner
+  thinset topsoil treated_lumber treated_wood tubing turf underlayment varnish vinyl wainscoting
+  water wax weather_stripping weatherstripping wire wood wrap
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
@@ -41,12 +41,13 @@ export const PIECE_GOODS = createWordSet(`
   camera capacitor cartridge charger coil compressor condenser conditioner contactor deadbolt
   detector dimmer disconnect_box disconnect_switch dishwasher door_frame door_sweep doorbell
   drain_assembly dryer edge_trim element engine_mount equipment evaporator extension fan faucet
-  fixture furnace garbage_disposal generator handle handler headlight_assembly heater hinge hood
-  housing hub_assembly igniter ignition key knob ladder light line_set lock lock_set meter minisplit
-  module motor motor_assembly motor_mount muffler new_disposal opener outlet panel plant post
-  pressure_tank pump pump_assembly radiator range receptacle rod rotor router run_cap run_capacitor
-  seal sensor showerhead skylight softener spigot starter strip strut strut_assembly stud subpanel
-  switch system tank tarp thermocouple thermostat tire transformer transmission tv tv_mount unit
+  fixture float_switch furnace garbage_disposal generator handle handler headlight_assembly heater
+  hinge hood housing hub_assembly igniter ignition key key_copies knob ladder light line_set lock
+  lock_set meter minisplit module motor motor_assembly motor_mount muffler new_disposal opener
+  outlet panel plant post pressure_tank pump pump_assembly quick_disconnect radiator range
+  receptacle rod rotor router run_cap run_capacitor seal sensor service_panel showerhead skylight
+  softener spigot starter strip strut strut_assembly stud subpanel switch system tank tarp
+  thermocouple thermostat tire transformer transmission tv tv_mount unit vacuum_breaker
   valve_assembly vanity wall_mount washer
 `);
 

@@ -28,9 +28,9 @@ export const PARTICLES = createWordSet('up down out off away');
 /** Grammar and conversation that no description starts or ends with. */
 const FILLERS = createWordSet(`
   " ' - / = actually again already alright am anyway approximately are arent basically be been being
-  could did do even going gonna had has have here heres hey him is isnt it its just lets like maybe
-  me now oh ok okay only oops please probably roughly so sorry still that thats them there theres
-  today too us was were where which will would x yeah yep yes yesterday yet ~ ’ “ ”
+  could did do even going gonna had has have here heres hey hi him is isnt it its itself just lets
+  like maybe me now oh ok okay only oops please probably roughly so sorry still that thats them
+  there theres today too us was were where which will would x yeah yep yes yesterday yet ~ ’ “ ”
 `);
 
 export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
@@ -48,8 +48,8 @@ export const LIGHT_WORDS = createWordSet(`
   agreed altogether amount balance bill brings charge delivered done drove due each everything extra
   finally finished gave gets give giving grandtotal guess if installed item job last make makes more
   next no normal offer offered one ones out owe owed owes price promised put ran rate regular right
-  run runs should standard subtotal thing think threw throw together told up usual wait want wants
-  well went worked
+  run runs send should standard subtotal thing think threw throw together told up usual wait want
+  wants well went worked
 `);
 
 /** Start a remark about the preceding item: "$250 including parts". */
@@ -64,6 +64,7 @@ export const HESITATIONS = createPhraseSet(
   'all right ,?',
   'what else',
   'can you',
+  'that|thatll should|will? do|be|cover it ,? thanks?',
   'i think|guess|believe',
   'or so',
 );
@@ -78,7 +79,12 @@ export const FIXED_TERMS = createPhraseSet(
   'foot valve',
   'flat tire|white|roof|paint|pack',
   'off white|site',
-  'bird|safety|pool net',
+  'bird|safety|pool|fishing net',
+  'mineral|calcium|core|pallet deposit',
+  'ten|twelve|fourteen two|three wire|romex|cable',
+  'zero|five|ten w twenty|thirty|forty',
+  'r four ten a',
+  'r 22|410|134 a?',
   'feel free',
   'not included',
 );

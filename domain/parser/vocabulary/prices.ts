@@ -65,7 +65,7 @@ export const CREW_BASES = createPhraseTable<PriceTerms['crewBasis']>([
 /** Phrases that stand in for a price. */
 export const PRICE_SUBSTITUTES = createPhraseTable<PriceTerms['basis']>([
   [
-    'total',
+    'free',
     'at? no extra|additional? charge|cost',
     'n / c',
     'nc|foc|waived|complimentary|comped|gratis|freebie',

@@ -57,7 +57,7 @@ export const BILLING_NOUNS = createWordSet(`
 /** A number before one of these is never a quantity or a price. */
 export const SIZE_WORDS = createWordSet(`
   " ah am amp amps awg btu cc cfm cm coat coats degree degrees ga gang gauge gb gpf gpm grit horse
-  horsepower hp inch inches kilowatt kva kw mfd microfarad mil millimeter ml mm oclock ounce oz
+  horsepower hp inch inches kilowatt kva kw mfd microfarad mil millimeter ml mm oclock ounce oz pack
   phase ply pm pole port prong psi seer speed stage storey story tb volt volts watt watts way year
   years yr ° ”
 `);

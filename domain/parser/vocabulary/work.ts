@@ -74,10 +74,10 @@ export const SERVICE_NOUNS = createWordSet(`
   diagnosis diagnostic disassembly electrical emergency estimate exam flush followup haircut
   handyman haulaway hedge_trim hookup hour housekeeping janitorial job jump_start laundry lockchange
   lockout lube maintenance makeover manicure masonry massage moveout nail_trim overhaul package
-  pickup plumbing project pumpout reassembly recharge recovery removal replacement roughin sealcoat
-  search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer treatment
-  tree_trim tuneup turnover visit walkthrough warranty washdown weatherization yardclean yardcleanup
-  yardwork
+  pickup plan plumbing project pumpout reassembly recharge recovery removal replacement roughin
+  sealcoat search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer
+  treatment tree_trim tuneup turnover visit walkthrough warranty washdown weatherization yardclean
+  yardcleanup yardwork
 `);
 
 /** Work of the professions, where an unlisted noun is more work and not a material. */

@@ -73,6 +73,7 @@ describe('numbers in descriptions', () => {
     '12 by 14 deck',
     'NEMA 14-50 receptacle',
     'Cat 6 cable',
+    'Set of 4 tires',
     '96% furnace',
     '24 hour emergency call',
     'Recaulk tub in unit 12',

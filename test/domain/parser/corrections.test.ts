@@ -27,6 +27,20 @@ test('flags a number that could correct the count or the price', () => {
   ]);
 });
 
+test('does not correct a price after the next item is named', () => {
+  expect(parseLines('faucet $120 the valve was actually $30')).toEqual([
+    'Faucet: 1 ea × 12000',
+    'Valve: 1 ea × 3000',
+  ]);
+});
+
+test('flags an item that the next one may replace', () => {
+  expect(parseLines('faucet $120, no wait, toilet $150')).toEqual([
+    'Faucet: 1 ea × 12000 (ambiguousNumber)',
+    'Toilet: 1 ea × 15000',
+  ]);
+});
+
 test('does not read an instruction to wait as a correction', () => {
   expect(parseLines('2 hours at $50 sealer $18 wait 24 hours before use')).toEqual([
     'Labor: 2 hr × 5000',

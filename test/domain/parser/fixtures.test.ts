@@ -5,7 +5,6 @@ const KNOWN_DIFFERENCES = {
   'dev-004': 'a surcharge for a gun safe is a material',
   'batch3-044': 'the abbreviation "RTU PM" is a material',
   'batch3-069': 'unpriced hours take the other hourly rate, flagged',
-  'batch4-064': 'a "quick disconnect" is a service',
 };
 
 const MAX_FALSE_FLAG_SHARE = 0.02;

@@ -20,6 +20,7 @@ describe('due dates', () => {
     ['due by the end of next month', '2027-04-30'],
     ['due on the 5th', '2027-04-05'],
     ['due March twenty fifth', '2027-03-25'],
+    ['due March twenty-third', '2027-03-23'],
     ['due April 1, 2028', '2028-04-01'],
     ['due 4/5', '2027-04-05'],
     ['due 2027-04-05', '2027-04-05'],

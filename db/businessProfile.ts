@@ -8,13 +8,18 @@ import {
   type ProfileChanges,
 } from '@/domain/businessProfile';
 
+import { definePreparedQuery } from './definePreparedQuery';
 import { updateDraftBusinessSnapshots } from './documents/draftSnapshots';
 import { enqueueMutations } from './outbox/enqueueMutations';
 import { businessProfileTable } from './schema/businessProfile';
 import type { Session } from './session';
 
+const prepareProfileQuery = definePreparedQuery((session) =>
+  session.select().from(businessProfileTable),
+);
+
 export async function getProfile(session: Session): Promise<BusinessProfile> {
-  const profile = await session.select().from(businessProfileTable).get();
+  const profile = await prepareProfileQuery(session).get();
   if (!profile) throw new Error('business_profile has no row; initializeInstallation has not run');
   return profile;
 }

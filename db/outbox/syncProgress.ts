@@ -6,6 +6,7 @@ import type { SyncProgress } from '@/domain/sync/syncStatus';
 import type { SyncEntity } from '@/domain/syncEntity';
 
 import { getProfile } from '../businessProfile';
+import { definePreparedQuery } from '../definePreparedQuery';
 import { outboxTable } from '../schema/sync';
 import type { Session } from '../session';
 import { getSyncState } from '../syncState';
@@ -24,9 +25,12 @@ export async function getUnsentLogo(session: Session): Promise<UnsentLogo | null
   return { logoUri, state: logoUri === rejectedLogoUri ? 'rejected' : 'pending' };
 }
 
+const preparePendingRowQuery = definePreparedQuery((session) =>
+  session.select(referenceColumns).from(outboxTable).where(isPending).limit(1),
+);
+
 export async function hasPendingMutations(session: Session): Promise<boolean> {
-  const rows = await session.select(referenceColumns).from(outboxTable).where(isPending).limit(1);
-  return rows.length > 0;
+  return (await preparePendingRowQuery(session).get()) !== undefined;
 }
 
 async function countOutboxRows(

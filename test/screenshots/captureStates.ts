@@ -60,6 +60,8 @@ export function captureStates(feature: string, states: ScreenState[]): void {
 
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
+        // The page receives the media change event with its next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await waitForIdleDom(page);
         const path = join(OUTPUT_DIRECTORY, feature, `${kebabCase(state.name)}-${colorScheme}.png`);
         await page.screenshot({ path, style: SCREENSHOT_CSS });

@@ -55,7 +55,7 @@ async function authenticateDevice(context: SyncContext): Promise<string> {
   const { token, userUid } = await requestToken(context, { installId: state.installId, receipt });
   await database.write(async (session) => {
     if (userUid !== state.userUid) await joinAccount(session, userUid);
-    await updateSyncState(session, { lastError: null });
+    await updateSyncState(session, { lastError: null, lastContactAt: context.lastContactAt });
   });
   await credentials.setSessionToken(token);
   return token;

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button, type ButtonAction } from '@/components/ui/Button';
 import type { SyncStatus } from '@/domain/sync/syncStatus';
-import { useSyncActions } from '@/hooks/sync/useSyncActions';
+import { useSyncNow } from '@/hooks/sync/useSyncNow';
+import { useEnableSync } from '@/hooks/useEnableSync';
 import { useIsPro } from '@/hooks/useEntitlement';
 
 export function SyncActionBar({ status }: { status: SyncStatus }): ReactElement {
   const isPro = useIsPro();
-  const { syncNow, enableSync } = useSyncActions();
+  const syncNow = useSyncNow();
+  const enableSync = useEnableSync();
 
   function getAction(): ButtonAction {
     if (!isPro) {

@@ -4,11 +4,14 @@ import type { ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatSyncStatus } from '@/domain/sync/syncStatusText';
+import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
 
 export function SyncSettingsRow(): ReactElement {
   const summary = useSyncSummary();
-  const isLocked = summary?.status === 'locked';
+  const plan = usePlanStatus();
+  // The plan is known before the summary loads, so the lock does not appear late.
+  const isLocked = summary ? summary.status === 'locked' : plan === 'free';
   return (
     <ListRow
       icon="cloud-outline"

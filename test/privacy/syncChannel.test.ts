@@ -45,6 +45,16 @@ test('a free user causes no request, outbox row or token', async () => {
   expect(await device.credentials.getSessionToken()).toBeNull();
 });
 
+test('the last contact is stored before the first sync ends', async () => {
+  const device = await fixture.createFreeDevice();
+  await device.setSubscription();
+  fixture.server.interceptOnce('POST /sync/push', () => device.engine.stop());
+
+  await device.engine.flush();
+
+  expect((await device.getProgress()).lastContactAt).not.toBeNull();
+});
+
 describe('for a Pro user', () => {
   let device: SyncDevice;
 

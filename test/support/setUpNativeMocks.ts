@@ -43,6 +43,16 @@ jest.mock('@/context/runtime', () => {
   const actual = jest.requireActual('@/context/runtime');
   return { ...actual, startRuntime: jest.fn(actual.startRuntime) };
 });
+// A sync run can start or end between two steps of a test.
+jest.mock('@/sync/createSyncEngine', () => ({
+  createSyncEngine(dependencies) {
+    const engine = jest.requireActual('@/sync/createSyncEngine').createSyncEngine(dependencies);
+    const { subscribe } = engine.activity;
+    engine.activity.subscribe = (listener) =>
+      subscribe(() => require('@testing-library/react-native').act(listener));
+    return engine;
+  },
+}));
 
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));

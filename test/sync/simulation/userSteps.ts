@@ -91,7 +91,7 @@ const changeLogo: Step = ({ random }, device) =>
 
 export const changeData: Step = (simulation, device) =>
   simulation.random.drawWeighted([
-    [3, createRecord],
+    [2, createRecord],
     [10, editRecord],
     [2, deleteRecord],
     [1, editProfile],

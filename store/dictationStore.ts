@@ -25,6 +25,8 @@ export interface DictationState {
   startListening: () => Promise<void>;
   /** Resolves with `text` once the last words have arrived. It also cancels a pending start. */
   stopListening: () => Promise<string>;
+  /** Like `stopListening`, for a user who chose not to speak: silence is not reported. */
+  cancelListening: () => Promise<void>;
   /** Clears `problem` if a change to the consent or the system's permission has resolved it. */
   recheckAccess: () => Promise<void>;
 }
@@ -47,6 +49,7 @@ export function createDictationStore(
 ): DictationStore {
   let pendingStart: AbortController | null = null;
   let stopSession: (() => Promise<void>) | null = null;
+  let isCanceled = false;
 
   const store = createStore<DictationState>((set) => ({
     text: initialText,
@@ -59,6 +62,7 @@ export function createDictationStore(
     setIsAskingConsent: (isAskingConsent) => set({ isAskingConsent }),
     startListening,
     stopListening,
+    cancelListening,
     recheckAccess,
   }));
 
@@ -103,6 +107,7 @@ export function createDictationStore(
   function startSession(mode: RecognitionMode): void {
     const precedingText = store.getState().text;
     const releaseWakeLock = keepAwake.acquireWakeLock();
+    isCanceled = false;
     haptics.playFeedback('listening');
     if (mode === 'online') privacyStore.getState().recordChannelUse('onlineSpeech');
     store.setState({ listeningMode: mode, problem: null });
@@ -117,8 +122,8 @@ export function createDictationStore(
         onEnd(reason) {
           stopSession = null;
           releaseWakeLock();
-          const problem = reason === 'stopped' ? null : reason;
-          store.setState({ listeningMode: null, level: 0, problem });
+          const isExpected = reason === 'stopped' || (reason === 'nothingHeard' && isCanceled);
+          store.setState({ listeningMode: null, level: 0, problem: isExpected ? null : reason });
           resolve();
         },
       });
@@ -133,6 +138,11 @@ export function createDictationStore(
     pendingStart?.abort();
     await stopSession?.();
     return store.getState().text;
+  }
+
+  async function cancelListening(): Promise<void> {
+    isCanceled = true;
+    await stopListening();
   }
 
   async function recheckAccess(): Promise<void> {

@@ -43,7 +43,7 @@ export function CaptureForm({
   const capture = useCapture(documentId, initialDraft);
   const { dictation, hasText, previewDraft } = capture;
   const { type, currency } = previewDraft.input;
-  const { setText, startListening, stopListening } = dictation.getState();
+  const { setText, startListening, cancelListening } = dictation.getState();
   const isListening = useStore(dictation, (state) => state.listeningMode !== null);
   const isBlank = !hasText && !isListening;
 
@@ -53,8 +53,8 @@ export function CaptureForm({
 
   // The microphone is off while the guard asks about the text.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void stopListening()),
-    [navigation, stopListening],
+    () => navigation.addListener('beforeRemove', () => void cancelListening()),
+    [navigation, cancelListening],
   );
 
   const { mutate: openEditor, isPending } = useMutation({

@@ -29,7 +29,7 @@ export function DictationNotice({ dictation }: { dictation: DictationStore }): R
     consentDeclined: {
       icon: 'mic-off-outline',
       title: 'Voice needs online recognition',
-      message: 'You chose not to use it. You can still type the job below.',
+      message: 'You said no, so type the job below.',
       action: { label: 'Change my choice', onPress: () => setIsAskingConsent(true) },
     },
     unavailable: {
@@ -40,7 +40,7 @@ export function DictationNotice({ dictation }: { dictation: DictationStore }): R
     nothingHeard: {
       icon: 'ear-outline',
       title: 'Nothing was heard',
-      message: 'Hold the phone closer, or type the job below.',
+      message: 'Hold the phone closer, or type below.',
       action: { label: 'Try again', onPress: startListening },
     },
     interrupted: {

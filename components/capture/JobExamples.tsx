@@ -5,21 +5,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
-import { getCurrencySymbol } from '@/domain/money';
+import { createJobExamples } from '@/domain/jobExamples';
 
 interface JobExamplesProps {
   currency: string;
   /** Without it, the examples are only there to be read. */
   onSelect?: (example: string) => void;
-}
-
-function createExamples(currencySymbol: string): string[] {
-  // People say other currencies' prices as plain numbers.
-  const symbol = /^[$£€]$/.test(currencySymbol) ? currencySymbol : '';
-  return [
-    `Replaced 3 outlets at ${symbol}40 each, trip charge ${symbol}65, due in 14 days`,
-    `Quote 320 square feet of tile at ${symbol}9, 10 percent off`,
-  ];
 }
 
 export function JobExamples({ currency, onSelect }: JobExamplesProps): ReactElement {
@@ -29,7 +20,7 @@ export function JobExamples({ currency, onSelect }: JobExamplesProps): ReactElem
     <>
       <SectionHeader title="For example" />
       <RowGroup>
-        {createExamples(getCurrencySymbol(currency, locale)).map((example) => (
+        {createJobExamples(currency, locale).map((example) => (
           <Pressable
             key={example}
             role="button"

@@ -18,7 +18,7 @@ interface JobTextBoxProps {
 
 /** The live transcript while listening, and an input with the same text otherwise. */
 export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement {
-  const { setText, stopListening } = dictation.getState();
+  const { setText, cancelListening } = dictation.getState();
   const text = useStore(dictation, (state) => state.text);
   const interimIndex = useStore(dictation, (state) => state.text.length - state.interimLength);
   const isListening = useStore(dictation, (state) => state.listeningMode !== null);
@@ -32,7 +32,7 @@ export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement 
 
   function handleTranscriptPress(): void {
     setIsEditRequested(true);
-    void stopListening();
+    void cancelListening();
   }
 
   function handleFocus(): void {

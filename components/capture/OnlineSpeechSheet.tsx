@@ -48,7 +48,7 @@ export function OnlineSpeechSheet({ dictation }: { dictation: DictationStore }):
         </>
       }
     >
-      <Text tone="muted">This phone can’t promise to turn your speech into text by itself.</Text>
+      <Text tone="muted">This phone may need the internet to turn your speech into text.</Text>
       <RowGroup>
         <ListRow
           icon="cloud-upload-outline"

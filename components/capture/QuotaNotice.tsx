@@ -12,7 +12,7 @@ export function QuotaNotice(): ReactElement | null {
   return (
     <Banner
       title="No free invoices left this month"
-      message="You can still make the draft, and it waits until you can save it. Estimates are always free."
+      message="A draft is kept until you can save it."
       action={{ label: 'Get more invoices', onPress: () => router.navigate('/upgrade') }}
     />
   );

@@ -54,7 +54,7 @@ export function ClientContactDetails({ client }: { client: Client }): ReactEleme
         <ListRow
           icon="add"
           title="Add contact details"
-          subtitle="They’re printed on invoices and estimates."
+          subtitle="They’re printed on the PDF."
           onPress={() => router.navigate(`/clients/${id}/edit`)}
         />
       )}

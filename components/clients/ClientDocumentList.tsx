@@ -57,7 +57,7 @@ export function ClientDocumentList({ client, onMenuPress }: ClientDocumentListPr
               <ListRow
                 icon="document-text-outline"
                 title="Nothing billed yet"
-                subtitle="Their invoices and estimates will be listed here."
+                subtitle="Invoices and estimates appear here."
               />
             </RowGroup>
           )}

@@ -13,12 +13,12 @@ export function useDictation(initialText = ''): DictationStore {
 
   useEffect(() => {
     if (!isScreenFocused) return undefined;
-    const { recheckAccess, stopListening } = store.getState();
+    const { recheckAccess, cancelListening } = store.getState();
     void recheckAccess();
     const unsubscribe = onForeground(() => void recheckAccess());
     return () => {
       unsubscribe();
-      void stopListening();
+      void cancelListening();
     };
   }, [isScreenFocused, store]);
 

@@ -7,9 +7,11 @@ import { useToday } from '@/hooks/useClock';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 const NO_RECORDS: ParserRecords = { clients: [], savedLineItems: [] };
+/** Up to this length, parsing is fast enough to run in the same render as the keystroke. */
+const MAX_IMMEDIATE_PARSE_LENGTH = 1_000;
 
 interface JobDraftState {
-  /** For display. It can trail `text`, so that parsing never delays a keystroke. */
+  /** For display. It can lag behind a long `text`. */
   previewDraft: JobDraft;
   /** Waits for the saved clients and prices, if they are still loading. */
   createFinalDraft: (finalText: string) => Promise<JobDraft>;
@@ -37,9 +39,10 @@ export function useJobDraft(
   );
 
   const deferredText = useDeferredValue(text);
+  const previewText = text.length > MAX_IMMEDIATE_PARSE_LENGTH ? deferredText : text;
   const previewDraft = useMemo(
-    () => createJobDraft(deferredText, { baseInput, canChangeType }, context),
-    [deferredText, baseInput, canChangeType, context],
+    () => createJobDraft(previewText, { baseInput, canChangeType }, context),
+    [previewText, baseInput, canChangeType, context],
   );
 
   async function createFinalDraft(finalText: string): Promise<JobDraft> {

@@ -51,6 +51,15 @@ describe('listening', () => {
     expect(await screen.findByText('Nothing was heard')).toBeOnTheScreen();
   });
 
+  it('switches to typing, without a notice, when the empty transcript is pressed', async () => {
+    await renderListeningCapture();
+
+    await pressButton(/^What did you do/);
+
+    expect(screen.getByLabelText('Job description')).toHaveProp('autoFocus', true);
+    expect(screen.queryByText('Nothing was heard')).not.toBeOnTheScreen();
+  });
+
   it('leaves the words editable after an interruption', async () => {
     const app = await renderListeningCapture();
     await emitSpeech(app, 'two hours', 'at $85');

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsAmountStacked } from '@/components/ui/useIsAmountStacked';
 import { useRegion } from '@/context/RuntimeContext';
 import { type CalendarDate, formatShortDate } from '@/domain/calendarDate';
 import { isConflictCopy } from '@/domain/conflictCopy';
@@ -13,10 +14,6 @@ import { getDisplayStatus, STATUS_LABELS } from '@/domain/documentStatus';
 import { formatMoney } from '@/domain/money';
 
 import { DocumentStatusChip } from './DocumentStatusChip';
-
-/** In points at the default font scale: the margins, the menu button and a short name. */
-const MIN_WIDTH_WITHOUT_TOTAL = 220;
-const DIGIT_WIDTH = 9.5;
 
 interface DocumentRowProps {
   document: DocumentSummary;
@@ -44,7 +41,6 @@ export const DocumentRow = memo(function DocumentRow({
   onMenuPress,
 }: DocumentRowProps): ReactElement {
   const { locale } = useRegion();
-  const { width, fontScale } = useWindowDimensions();
 
   const status = getDisplayStatus(document, today);
   // No-break spaces make the date wrap as a whole.
@@ -53,7 +49,7 @@ export const DocumentRow = memo(function DocumentRow({
   const subtitle = hideClient ? date : `${document.number} · ${date}`;
   const total = formatMoney(document.total, document.currency, locale);
   const handleMenuPress = onMenuPress && ((): void => onMenuPress(document));
-  const isStacked = width / fontScale < MIN_WIDTH_WITHOUT_TOTAL + total.length * DIGIT_WIDTH;
+  const isStacked = useIsAmountStacked(total);
 
   const isVoid = status === 'void';
   const totalText = (

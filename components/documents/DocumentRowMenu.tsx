@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
-import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
 import type { DocumentSummary } from '@/domain/documentList';
 import { formatMoney } from '@/domain/money';

@@ -11,9 +11,9 @@ import { useBottomInset } from '@/components/ui/useBottomInset';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatCalendarDate } from '@/domain/calendarDate';
 import type { DocumentSummary } from '@/domain/documentList';
+import type { HomeOverview } from '@/domain/homeOverview';
 import type { UnsavedDraft } from '@/domain/unsavedDraft';
 import { useDocumentList } from '@/hooks/home/useDocumentList';
-import type { HomeOverview } from '@/hooks/home/useHomeOverview';
 import { useToday } from '@/hooks/useClock';
 
 import { DocumentListHeader } from './DocumentListHeader';

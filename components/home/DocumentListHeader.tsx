@@ -6,8 +6,8 @@ import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextButton } from '@/components/ui/TextButton';
+import type { HomeOverview } from '@/domain/homeOverview';
 import type { UnsavedDraft } from '@/domain/unsavedDraft';
-import type { HomeOverview } from '@/hooks/home/useHomeOverview';
 
 import { BackupNotice } from './BackupNotice';
 import { BalanceCard } from './BalanceCard';

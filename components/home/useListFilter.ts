@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { HomeOverview } from '@/hooks/home/useHomeOverview';
+import type { HomeOverview } from '@/domain/homeOverview';
 
 import { DEFAULT_LIST_FILTER, type ListFilter } from './listFilter';
 

@@ -1,22 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { ButtonAction } from './Button';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   title: string;
-  message?: string;
   onRetry: () => void;
-  secondaryAction?: ButtonAction;
 }
 
-export function ErrorState({
-  title,
-  message = 'Nothing you saved was changed.',
-  onRetry,
-  secondaryAction,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ title, onRetry }: ErrorStateProps): ReactElement {
   useAnnouncement(title);
 
   return (
@@ -24,9 +16,8 @@ export function ErrorState({
       icon="warning-outline"
       tone="danger"
       title={title}
-      message={message}
+      message="Nothing you saved was changed."
       action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
-      secondaryAction={secondaryAction}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tint } from './tints';
+import { useIsAmountStacked } from './useIsAmountStacked';
 
 const ICON_TINTS = { default: 'neutral', warning: 'accent', danger: 'danger' } as const;
 
@@ -15,7 +16,7 @@ interface ListRowProps {
   icon?: IconName;
   iconTone?: Tint;
   leading?: ReactNode;
-  /** An amount or count at the end of the row. */
+  /** An amount or count at the end of the row, or below the subtitle in a narrow row. */
   value?: string;
   trailing?: ReactNode;
   /** `warning` highlights the row; `danger` marks a destructive action. */
@@ -37,7 +38,7 @@ export function ListRow({
   tone = 'default',
   iconTone = ICON_TINTS[tone],
   leading,
-  value,
+  value = '',
   trailing,
   onPress,
   selected,
@@ -50,6 +51,12 @@ export function ListRow({
   disabled = false,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
+  const isValueStacked = useIsAmountStacked(value);
+  const valueText = value !== '' && (
+    <Text variant="bodyStrong" tabular>
+      {value}
+    </Text>
+  );
   const className = `min-h-12 flex-row items-center gap-3 px-4 py-3 ${tone === 'warning' ? 'bg-warning-surface' : ''} ${disabled ? 'opacity-40' : ''}`;
   const content = (
     <>
@@ -67,12 +74,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isValueStacked && valueText}
       </View>
-      {Boolean(value) && (
-        <Text variant="bodyStrong" tabular className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      )}
+      {!isValueStacked && valueText}
       {trailing}
       {selected && <Icon name="checkmark" size={22} tone="primary" />}
       {showChevron && <Icon name="chevron-forward" size={18} tone="muted" />}

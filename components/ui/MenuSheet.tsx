@@ -13,18 +13,14 @@ export interface MenuItem extends ButtonAction {
   disabled?: boolean;
 }
 
-interface MenuSheetProps extends Pick<
-  SheetProps,
-  'visible' | 'title' | 'onClose' | 'subtitle' | 'children'
-> {
+interface MenuSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose' | 'subtitle'> {
   items: readonly MenuItem[];
 }
 
 /** Pressing an item calls `onClose`, then the item's `onPress`. */
-export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): ReactElement {
+export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      {children}
       <RowGroup>
         {items.map((item) => (
           <ListRow

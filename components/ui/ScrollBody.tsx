@@ -1,9 +1,6 @@
-import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { BottomBarContext } from './BottomBarContext';
 import { useBottomInset } from './useBottomInset';
@@ -11,19 +8,13 @@ import { useBottomInset } from './useBottomInset';
 /** Leaves room below the caret for the rest of the field and its error message. */
 const CARET_MARGIN = 48;
 
-interface ScrollBodyProps {
-  children: ReactNode;
-  ref?: Ref<KeyboardAwareScrollViewRef>;
-}
-
 /** A screen's scrolling content. It keeps the focused field above the keyboard and BottomBar. */
-export function ScrollBody({ children, ref }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   const { barHeight } = use(BottomBarContext);
   const bottomInset = useBottomInset();
 
   return (
     <KeyboardAwareScrollView
-      ref={ref}
       bottomOffset={barHeight + CARET_MARGIN}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

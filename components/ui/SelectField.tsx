@@ -13,7 +13,7 @@ import { Text } from './Text';
 // TalkBack skips a view whose opacity is exactly 0.
 const OVERLAY_PICKER_STYLE = [StyleSheet.absoluteFill, { opacity: 0.01 }];
 
-export interface SelectOption<Value extends string> {
+interface SelectOption<Value extends string> {
   value: Value;
   label: string;
   icon?: IconName;

@@ -13,7 +13,6 @@ const LEFT_BUTTONS = {
 interface StackHeaderProps {
   title?: string;
   left?: keyof typeof LEFT_BUTTONS;
-  onLeftPress?: () => void;
   /** Drawn after the title, such as a status chip. */
   accessory?: ReactNode;
   right?: ReactNode;
@@ -22,7 +21,6 @@ interface StackHeaderProps {
 export function StackHeader({
   title,
   left = 'back',
-  onLeftPress = navigateBack,
   accessory,
   right,
 }: StackHeaderProps): ReactElement {
@@ -32,7 +30,7 @@ export function StackHeader({
   return (
     <View className="min-h-[60px] flex-row items-center gap-1 px-2 py-2">
       <View style={{ minWidth: rightWidth }}>
-        <IconButton {...LEFT_BUTTONS[left]} onPress={onLeftPress} />
+        <IconButton {...LEFT_BUTTONS[left]} onPress={navigateBack} />
       </View>
       <View className="flex-1 flex-row items-center justify-center gap-2">
         {Boolean(title) && (

@@ -23,12 +23,10 @@ const VARIANTS = {
   tab: { className: 'font-medium text-tab', maxScale: 1.2 },
 };
 
-export type TextVariant = keyof typeof VARIANTS;
-
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 interface TextProps extends NativeTextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** Gives every digit the same width, for columns of amounts. */
   tabular?: boolean;

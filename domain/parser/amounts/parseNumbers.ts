@@ -28,6 +28,7 @@ function runsIntoCount(tokens: Tokens, index: number, { end, ambiguity }: Readin
   return wordsEnd > end && getKey(tokens, wordsEnd) === 'at';
 }
 
+/** Like `readNumber`, but stops before the count of the next item. */
 function readSeparateNumber(tokens: Tokens, index: number, locale: string): Reading | undefined {
   const reading = readNumber(tokens, index, locale);
   if (!reading || !runsIntoCount(tokens, index, reading)) return reading;

@@ -6,6 +6,7 @@ import {
   isBoundary,
   type Meaning,
   mergeSpans,
+  type QuantityTerms,
   skipWhile,
   type Span,
   type Token,
@@ -32,10 +33,24 @@ type NumberToken = TokenOf<'number'>;
 function belongsToNoun(number: NumberToken, { before, after, nextAmount }: NumberContext): boolean {
   if (before === 'opening' || number.value === 1) return true;
   if (nextAmount === 'rate') return after === 'plural' || isLikelyCount(number);
+  const isObject = before === 'verb' && after === 'plural';
   // No price has a currency: "axle nut 9 mobile fee 40", but "paint 2 doors 150".
-  if (nextAmount === 'number')
-    return before === 'verb' && after === 'plural' && isLikelyCount(number);
-  return isLikelyCount(number) || (before === 'verb' && after === 'plural');
+  if (nextAmount === 'number') return isObject && isLikelyCount(number);
+  return isObject || isLikelyCount(number);
+}
+
+/** "Outlets, 6, $25 each" and "3 for $10" have the count directly before the price. */
+function precedesPrice(tokens: Tokens, index: number): boolean {
+  const nextIndex = skipWhile(tokens, index + 1, ({ key }) => key === ',' || key === 'for', 2);
+  return tokens[nextIndex]?.type === 'price';
+}
+
+/** "A 3 bedroom house" and "set of 4 tires" are one item each. "2 GFCI" may be two. */
+function getCountRole(tokens: Tokens, index: number, isPluralNext: boolean): QuantityTerms['role'] {
+  const previousKey = getKey(tokens, index - 1);
+  if (previousKey === 'of' && CONTAINERS.has(getSingular(getKey(tokens, index - 2)))) return 'size';
+  if (isPluralNext) return undefined;
+  return DETERMINERS.has(previousKey) ? 'size' : 'possibleSize';
 }
 
 function classifyNumber(
@@ -46,27 +61,23 @@ function classifyNumber(
 ): Meaning {
   const context = getNumberContext(tokens, index, output);
   const { before, after, nextAmount } = context;
-  // Where the next price has a currency, a number without one may be a room or a model instead.
-  const ambiguity = number.ambiguity ?? (nextAmount === 'price' ? 'value' : undefined);
-  const price = { ...number, type: 'price', ambiguity } as const;
   const count = { ...number, type: 'quantity', unit: 'ea' } as const;
 
-  if (before === 'uncountedRate' && nextAmount !== 'rate') return { ...count, role: 'afterRate' };
+  if (before === 'uncountedRate' && (nextAmount !== 'rate' || after === 'closing')) {
+    return { ...count, role: 'afterRate' };
+  }
   if (after === 'link') return count;
   if (after === 'closing') {
-    if (before === 'uncountedRate') return { ...count, role: 'afterRate' };
-    // "Outlets, 6, $25 each" and "3 for $10" have the count directly before the price.
-    const nextIndex = skipWhile(tokens, index + 1, ({ key }) => key === ',' || key === 'for', 2);
-    const isCount =
-      tokens[nextIndex]?.type === 'price' && (isLikelyCount(number) || nextAmount === 'rate');
-    return isCount ? count : price;
+    const canBeCount = isLikelyCount(number) || nextAmount === 'rate';
+    if (canBeCount && precedesPrice(tokens, index)) return count;
+  } else if (belongsToNoun(number, context)) {
+    return number.value === 1
+      ? count
+      : { ...count, role: getCountRole(tokens, index, after === 'plural') };
   }
-  if (!belongsToNoun(number, context)) return price;
-  const isContainerSize =
-    getKey(tokens, index - 1) === 'of' && CONTAINERS.has(getSingular(getKey(tokens, index - 2)));
-  if (isContainerSize) return { ...count, role: 'size' };
-  if (after === 'plural' || number.value === 1) return count;
-  return { ...count, role: DETERMINERS.has(getKey(tokens, index - 1)) ? 'size' : 'possibleSize' };
+  // Where the next price has a currency, a number without one may be a room or a model instead.
+  const ambiguity = number.ambiguity ?? (nextAmount === 'price' ? 'value' : undefined);
+  return { ...number, type: 'price', ambiguity };
 }
 
 function readBareNumber(tokens: Tokens, index: number, output: Tokens): Span | undefined {

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import type { DocumentFields, TokenOf, Tokens } from '@/domain/parser/token';
+import type { DocumentFields, LineEdit, TokenOf, Tokens } from '@/domain/parser/token';
 import { isEmptyWord } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
@@ -14,7 +14,7 @@ const CONFLICT_REASONS: [keyof DocumentFields, ReviewReason][] = [
   ['dueDate', 'unclearDueDate'],
 ];
 
-function hasBareEdit({ lineEdit }: StatementToken, action: string): boolean {
+function hasBareEdit({ lineEdit }: StatementToken, action: LineEdit['action']): boolean {
   return lineEdit?.action === action && lineEdit.keys.length === 0;
 }
 

@@ -14,6 +14,7 @@ import {
   type Tokens,
 } from '@/domain/parser/token';
 import { PREPOSITIONS, SUBJECTS } from '@/domain/parser/vocabulary/grammar';
+import { RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
 import { isClauseWord, isEmptyWord } from '@/domain/parser/wordClass';
 
 const MAX_REMARK_LENGTH = 12;
@@ -26,7 +27,10 @@ export function createStatementSpan(end: number, statement: Statement): Span {
 export function isAtItemStart(output: Tokens): boolean {
   const recent = output.slice(-MAX_REMARK_LENGTH);
   const start = recent.findLastIndex((token) => isBoundary(token) || canBePrice(token)) + 1;
-  const isPriced = canBePrice(recent[start - 1]) && PREPOSITIONS.has(getKey(recent, start));
+  // The words of "$60 for stakes" have their price already.
+  const linkKey = getKey(recent, start);
+  const isPriced =
+    canBePrice(recent[start - 1]) && PREPOSITIONS.has(linkKey) && !RATE_SIGNS.has(linkKey);
   return isPriced || recent.slice(start).every(isEmptyWord);
 }
 

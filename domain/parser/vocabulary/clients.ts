@@ -7,8 +7,8 @@ export interface Heading {
   name?: 'likely' | 'possible';
 }
 
-const CREATE =
-  'create|make|start|write|draft|prepare|generate|send|give|want|put? up|together? me|this|it|that? a|an|the? new|quick?';
+const VERB = 'create|make|start|write|draft|prepare|generate|send|give|want|put';
+const CREATE = `${VERB}? up|together? me|this|it|that? a|an|the? new|quick?`;
 const INVOICE = `${CREATE} invoice|inv|bill`;
 const ESTIMATE = `${CREATE} estimate|est|quote|quotation|bid|proposal|quoting`;
 const RECIPIENT = 'is|it|this|that|goes? out? for|to? ,?';

@@ -5,19 +5,23 @@ import {
   splitWords,
 } from '@/domain/parser/phrase';
 
-function numberWords(words: string, first: number, step = 1): Map<string, number> {
+function createNumberMap(words: string, first: number, step = 1): Map<string, number> {
   return new Map(splitWords(words).map((word, index) => [word, first + index * step]));
 }
 
-export const SMALL_NUMBERS = numberWords(
+export const SMALL_NUMBERS = createNumberMap(
   `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
   sixteen seventeen eighteen nineteen`,
   0,
 );
 
-export const TENS = numberWords('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10);
+export const TENS = createNumberMap(
+  'twenty thirty forty fifty sixty seventy eighty ninety',
+  20,
+  10,
+);
 
-export const ORDINALS = numberWords(
+export const ORDINALS = createNumberMap(
   `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
   fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`,
   1,

@@ -87,8 +87,10 @@ export const DISCOUNT_REMARKS = createWordSet(
   'being discount coupon total bill whole job thing everything',
 );
 
-const DEPOSIT = 'deposit|downpayment|prepayment|advance|payment';
+const DEPOSIT = 'down? deposit|downpayment|prepayment|advance|payment';
 const PAID = 'paid|prepaid|received|collected|venmoed|zelled';
+const WAS_PAID = `,|was|is|has? he|she|they? already? been? ${PAID}|taken`;
+const GOT = 'got|took|have|made|left|gave|less|minus';
 const METHOD = 'cash|check|cheque|card|venmo|zelle|paypal|transfer';
 
 /** `cost` is what the speaker paid for an item, which is an ordinary price. */
@@ -96,18 +98,21 @@ export const PAYMENTS = createPhraseTable<'received' | 'unclear' | 'cost'>([
   ['cost', `i|we paid ${MONEY}`, `paid ${MONEY} for|at`],
   [
     'received',
-    `${PAYER} amount? ${PAID} me|us? already|upfront|${METHOD}? ,? a|the? ${AMOUNT} down? ${DEPOSIT}?`,
-    `${PAYER} gave|given|handed|sent|left me|us a|the? ${AMOUNT} down? ${DEPOSIT}?`,
-    `${PAYER} put down a? ${AMOUNT} ${DEPOSIT}?`,
+    // The verb comes first: "they already gave me a $200 deposit".
+    `${PAYER} ${PAID} me|us? already|upfront|${METHOD}? ,? a|the? ${AMOUNT} ${DEPOSIT}?`,
+    `${PAYER} gave|given|handed|sent|left me|us a|the? ${AMOUNT} ${DEPOSIT}?`,
+    `${PAYER} ${GOT} a|the|their|his|her? ${MONEY} ${DEPOSIT}`,
+    `${PAYER} ${PAID}|${GOT} me|us? a|the? ${DEPOSIT}|check ${IS} ${MONEY}`,
+    `${PAYER} put down a? ${DEPOSIT}? of? ${AMOUNT} ${DEPOSIT}?`,
     `${PAYER} put ${AMOUNT} down`,
-    `${PAYER} got|took|have|made|left|gave|less|minus a|the|their|his|her? ${MONEY} down? ${DEPOSIT}`,
-    `${PAYER} ${PAID}|got|took|made|left|gave|less|minus me|us? a|the? down? ${DEPOSIT}|check ${IS} ${MONEY}`,
-    `${PAYER} put down a ${DEPOSIT} of ${MONEY}`,
-    `down? ${DEPOSIT} already? ${PAID}|taken ${IS} -? ${MONEY}`,
-    `down? ${DEPOSIT} ${IS} ${MONEY} ,|was|is|has? already? been? ${PAID}|taken`,
-    `less|minus? the? ${MONEY} down? ${DEPOSIT} ,|was|is|has? he|she|they? already? been? ${PAID}|taken`,
-    `less|minus the? ${MONEY} he|she|they? already? ${PAID}`,
     `${PAID} so|to far|date ,? ${MONEY}`,
+    // The noun comes first: "deposit of $200 received".
+    `${DEPOSIT} ${WAS_PAID} ${IS} -? ${MONEY}`,
+    `${DEPOSIT} ${IS} ${MONEY} ${WAS_PAID}`,
+    // The amount comes first: "less the $200 they paid".
+    `less|minus? the? ${MONEY} ${DEPOSIT} ${WAS_PAID}`,
+    `less|minus the? ${MONEY} ${PAYER} ${PAID}|gave|put`,
+    `less|minus the? ${MONEY} for|from the|their|his|her ${DEPOSIT}`,
     `${MONEY} ${METHOD}? was|is|has? already? been? ${PAID}`,
   ],
   [
@@ -135,8 +140,8 @@ export const PAYMENT_TERMS = createPhraseSet(
   `${ASKED} for? a? ${AMOUNT} deposit|down|upfront|downpayment`,
   `${ASKED} for? ${AMOUNT} up|in front|advance`,
   `${ASKED} for? a deposit of ${AMOUNT}`,
-  `${AMOUNT} down? ${DEPOSIT}|down|upfront ,|is? will? be? ${ASKED}|before|upon|on|at|up|upfront`,
-  `${AMOUNT} down? ${DEPOSIT}|down|upfront to *`,
+  `${AMOUNT} ${DEPOSIT}|down|upfront ,|is? will? be? ${ASKED}|before|upon|on|at|up|upfront`,
+  `${AMOUNT} ${DEPOSIT}|down|upfront to *`,
   `${AMOUNT} up front to|before *`,
   `deposit ${IS} ${AMOUNT} ,|is? will? be? ${ASKED}|to|before|upon|up|upfront`,
   `deposit ${ASKED} ${IS} ${AMOUNT}`,

@@ -64,7 +64,9 @@ export const SIZE_WORDS = createWordSet(`
 
 /** A number after one of these names something: "Cat 6", "suite 200". */
 export const NUMBER_LABELS = createPhraseSet(
-  '#|number|rm|bldg|apt|suite|ste|model|cat|schedule|sch|group|series|size|type|grade|merv|po|route|highway|version',
+  '#|number|po|version',
+  'rm|bldg|apt|suite|ste|route|highway',
+  'model|cat|schedule|sch|group|series|size|type|grade|merv',
   'code|phone|serial number? is?',
   'arrived|left|started|finished at',
   'until|till',

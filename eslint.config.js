@@ -56,7 +56,7 @@ module.exports = defineConfig([
   { ignores: ['dist/', 'android/', 'ios/', 'drizzle/', '**/.expo/', 'test-results/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       'import/no-restricted-paths': [
         'error',

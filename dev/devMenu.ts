@@ -2,8 +2,8 @@ import type { SpeechCapability } from '@/services/speech/SpeechService';
 
 import type { DevEnvironment } from './DevEnvironment';
 import { playDictation } from './playDictation';
-import { EMPTY_DATA, type SampleData } from './sampleData/SampleData';
 import { LONG_DATA } from './sampleData/longData';
+import { EMPTY_DATA, type SampleData } from './sampleData/SampleData';
 import { TYPICAL_DATA } from './sampleData/typicalData';
 
 export interface DevMenuSection {

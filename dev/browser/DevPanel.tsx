@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { DevMenuSection } from '../devMenu';
+import type { DevMenuSection } from '@/dev/devMenu';
 
 const MIN_WINDOW_WIDTH = 800;
 

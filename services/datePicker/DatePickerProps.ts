@@ -7,6 +7,6 @@ export interface DatePickerProps {
   minimumDate?: CalendarDate;
   accentColor: string;
   onChange: (date: CalendarDate) => void;
-  /** Called when the dialog closes without a choice. */
+  /** Called when the dialog closes, with or without a choice. */
   onDismiss: () => void;
 }

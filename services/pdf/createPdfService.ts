@@ -4,8 +4,8 @@ import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print'
 import { Platform } from 'react-native';
 
 import { PAGE_MARGIN_PT, PAPER_DIMENSIONS_PT } from '@/domain/region';
+import { resolveFile } from '@/services/files/fileEntries';
 
-import { resolveFile } from '../files/fileEntries';
 import { addPageRule } from './addPageRule';
 import type { PdfService, PrintJob } from './PdfService';
 

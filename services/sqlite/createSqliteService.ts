@@ -1,6 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
-import { createDirectoryWithoutBackup, deleteIfExists } from '../files/fileEntries';
+import { createDirectoryWithoutBackup, deleteIfExists } from '@/services/files/fileEntries';
+
 import { openSqliteConnection } from './openSqliteConnection';
 import type { SqliteService } from './SqliteService';
 

@@ -86,6 +86,11 @@ describe('AndroidDatePicker', () => {
     expect(PICKER_PROPS.onChange).toHaveBeenCalledWith('2027-03-31');
   });
 
+  it('reports that a choice closed the dialog', () => {
+    openDialog().onValueChange({}, new Date(2027, 2, 31));
+    expect(PICKER_PROPS.onDismiss).toHaveBeenCalledTimes(1);
+  });
+
   it('reports a dismissal', () => {
     openDialog().onDismiss();
     expect(PICKER_PROPS.onDismiss).toHaveBeenCalledTimes(1);

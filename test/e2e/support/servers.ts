@@ -7,10 +7,8 @@ const METRO_PORT = '8091';
 const API_PORT = '8797';
 const DEV_DIRECTORY = resolve(__dirname, '../../../dev');
 
-const { E2E_APP_URL, E2E_API_URL } = process.env;
-
-export const APP_URL = E2E_APP_URL ?? `http://localhost:${METRO_PORT}`;
-export const API_URL = E2E_API_URL ?? `http://localhost:${API_PORT}`;
+export const APP_URL = process.env.E2E_APP_URL ?? `http://localhost:${METRO_PORT}`;
+export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${API_PORT}`;
 
 const METRO_SERVER = {
   command: `npm run metro -- --port ${METRO_PORT}`,
@@ -29,6 +27,6 @@ const API_SERVER = {
 
 /** The servers that Playwright starts: each one whose URL is not given in the environment. */
 export const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
-  ...(E2E_APP_URL ? [] : [METRO_SERVER]),
-  ...(E2E_API_URL ? [] : [API_SERVER]),
+  ...(process.env.E2E_APP_URL ? [] : [METRO_SERVER]),
+  ...(process.env.E2E_API_URL ? [] : [API_SERVER]),
 ];

@@ -78,7 +78,7 @@ export function summarizeSharing({ prefs, sync }: PrivacyConditions): string {
     prefs.personalizedAds ||
     prefs.onlineSpeechConsent === 'granted' ||
     isSyncActive(sync.status);
-  return isAnyAllowed ? 'Some sharing is on' : 'Sharing is off';
+  return isAnyAllowed ? 'Some sharing' : 'Sharing is off';
 }
 
 /** While sync is active, an account can be created at any moment. */

@@ -4,7 +4,7 @@ import { useRuntime } from '@/context/RuntimeContext';
 import { markDeletionPending } from '@/privacy/deleteAllData';
 
 /** Why a deletion did not start. The local data is intact in every case. */
-export type DeletionFailure = 'serverOffline' | 'serverFailed' | 'markerFailed';
+type DeletionFailure = 'serverOffline' | 'serverFailed' | 'markerFailed';
 
 interface DeletionOptions {
   includesSyncedCopy: boolean;

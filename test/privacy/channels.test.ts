@@ -119,10 +119,10 @@ describe('summarizeSharing', () => {
   it.each([
     [{}, 'Sharing is off'],
     [{ sync: { status: 'lapsed' } }, 'Sharing is off'],
-    [{ sync: { status: 'synced' } }, 'Some sharing is on'],
-    [{ prefs: { crashReports: true } }, 'Some sharing is on'],
-    [{ prefs: { personalizedAds: true } }, 'Some sharing is on'],
-    [ONLINE_SPEECH_GRANTED, 'Some sharing is on'],
+    [{ sync: { status: 'synced' } }, 'Some sharing'],
+    [{ prefs: { crashReports: true } }, 'Some sharing'],
+    [{ prefs: { personalizedAds: true } }, 'Some sharing'],
+    [ONLINE_SPEECH_GRANTED, 'Some sharing'],
   ])('summarizes %j', (overrides, expectedSummary) => {
     expect(summarizeSharing(buildConditions(overrides))).toBe(expectedSummary);
   });

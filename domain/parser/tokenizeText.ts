@@ -81,10 +81,11 @@ function isAmountPart(token: Token, index: number, parts: Tokens): boolean {
   );
 }
 
-/** True for "2.5hrs", "forty-five" and "x5", but not for "2x4", "m2" and "10-10-10". */
+/** True for "2.5hrs", "forty-five" and "x5", but not for "2x4", "H11" and "10-10-10". */
 function isAmountExpression(parts: Tokens): boolean {
   const shape = parts.map((part) => (isNumeral(part) ? '0' : part.key)).join('');
-  return parts.every(isAmountPart) && !/0x0|0-0-0|^(m|ft)0$/.test(shape);
+  const isModel = /^([^0x]|ft)-?0/.test(shape);
+  return parts.every(isAmountPart) && !isModel && !/0x0|0-0-0/.test(shape);
 }
 
 /** Reads "tune-up", "5W-30" or "2x4s" as one word, so that its digits are never an amount. */

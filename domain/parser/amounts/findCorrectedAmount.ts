@@ -1,5 +1,11 @@
-import { isAtItemStart } from '@/domain/parser/statements/statementSpan';
-import { type AmountToken, getKey, isAmount, type Token, type Tokens } from '@/domain/parser/token';
+import {
+  type AmountToken,
+  getKey,
+  isAmount,
+  isBoundary,
+  type Token,
+  type Tokens,
+} from '@/domain/parser/token';
 import { PARTICLES, PREPOSITIONS } from '@/domain/parser/vocabulary/grammar';
 import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
 import { getNounPhrase, getSingular, isContent, isPlural } from '@/domain/parser/wordClass';
@@ -62,12 +68,11 @@ function findAfterMention(earlier: Tokens, { subject, replacement }: Correction)
 
 /** Once a new item is named, earlier ones are out of reach: "$120, the valve was actually $30". */
 function getCorrectableTokens(tokens: Tokens): Tokens {
-  const priceIndex = tokens.findLastIndex(({ type }) => type === 'price');
-  const rest = tokens.slice(priceIndex + 1);
-  const nextKey = getKey(rest, 0);
+  const rest = tokens.slice(tokens.findLastIndex(({ type }) => type === 'price') + 1);
+  // "$60 for stakes" and "$20 off" are not followed by a new item.
   const describesPrice =
-    [PREPOSITIONS, PARTICLES, ADJUSTMENT_WORDS].some((words) => words.has(nextKey)) ||
-    isAtItemStart(tokens.slice(0, priceIndex));
+    [PREPOSITIONS, PARTICLES, ADJUSTMENT_WORDS].some((words) => words.has(getKey(rest, 0))) &&
+    !rest.some(isBoundary);
   return rest.some(isContent) && !describesPrice ? rest : tokens;
 }
 

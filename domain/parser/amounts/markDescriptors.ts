@@ -57,7 +57,9 @@ function findDimensionEnd(tokens: Tokens, index: number): number | undefined {
 /** Returns the end of a size, address or year that starts with the number at `index`. */
 function findNumberFirstEnd(tokens: Tokens, index: number): number | undefined {
   if (tokens[index]?.type !== 'number') return undefined;
-  if (SIZE_WORDS.has(getKey(tokens, index + 1))) return index + 2;
+  const nextKey = getKey(tokens, index + 1);
+  const isInches = nextKey === 'in' && DETERMINERS.has(getKey(tokens, index - 1));
+  if (SIZE_WORDS.has(nextKey) || isInches) return index + 2;
   if (isHouseNumber(tokens, index) || isModelYear(tokens, index)) return index + 1;
   return findDimensionEnd(tokens, index);
 }
@@ -73,11 +75,12 @@ function isPlaceLabel(tokens: Tokens, index: number): boolean {
   return isOneDigit || opensItem || hasPrice || PREPOSITIONS.has(getKey(tokens, index - 1));
 }
 
-/** Returns the end of a label and its number: "Cat 6", "in unit 12". */
+/** Returns the end of a label and its number: "Cat 6", "Ram 1500", "in unit 12". */
 function findLabelFirstEnd(tokens: Tokens, index: number): number | undefined {
-  const numberIndex = isPlaceLabel(tokens, index)
-    ? index + 1
-    : skipPhrase(NUMBER_LABELS, tokens, index);
+  const numberIndex =
+    isPlaceLabel(tokens, index) || BRANDS.has(getKey(tokens, index))
+      ? index + 1
+      : skipPhrase(NUMBER_LABELS, tokens, index);
   return numberIndex > index && tokens[numberIndex]?.type === 'number'
     ? numberIndex + 1
     : undefined;

@@ -103,7 +103,10 @@ function readPriceWithSuffix(tokens: Tokens, index: number): Span | undefined {
 function readPriceSubstitute(tokens: Tokens, index: number): Span | undefined {
   const match = matchPhrase(PRICE_SUBSTITUTES, tokens, index);
   if (match) return { end: match.end, meaning: { type: 'price', value: 0, basis: match.value } };
-  if (!FREE_WORDS.has(getKey(tokens, index)) || isContent(tokens[index + 1])) return undefined;
+  const next = tokens[index + 1];
+  if (!FREE_WORDS.has(getKey(tokens, index)) || isContent(next) || next?.type === 'price') {
+    return undefined;
+  }
   return { end: index + 1, meaning: { type: 'price', value: 0, basis: 'free' } };
 }
 

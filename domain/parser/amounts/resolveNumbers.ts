@@ -53,6 +53,14 @@ function getCountRole(tokens: Tokens, index: number, isPluralNext: boolean): Qua
   return DETERMINERS.has(previousKey) ? 'size' : 'possibleSize';
 }
 
+/** Digits before a price with a currency may be a room or a model: "cabin 204 fix rod $35". */
+function canBeLabel(tokens: Tokens, index: number): boolean {
+  const end = skipWhile(tokens, index, ({ key }) => key !== '.', MAX_ITEM_LENGTH);
+  const hasCurrency = (token: Token): boolean =>
+    token.type === 'price' && token.currency !== undefined;
+  return /^\d+$/.test(tokens[index]?.text ?? '') && tokens.slice(index, end).some(hasCurrency);
+}
+
 function classifyNumber(
   number: NumberToken,
   tokens: Tokens,
@@ -75,8 +83,7 @@ function classifyNumber(
       ? count
       : { ...count, role: getCountRole(tokens, index, after === 'plural') };
   }
-  // Where the next price has a currency, a number without one may be a room or a model instead.
-  const ambiguity = number.ambiguity ?? (nextAmount === 'price' ? 'value' : undefined);
+  const ambiguity = number.ambiguity ?? (canBeLabel(tokens, index) ? 'value' : undefined);
   return { ...number, type: 'price', ambiguity };
 }
 

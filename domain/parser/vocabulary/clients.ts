@@ -38,7 +38,7 @@ export const HEADINGS = createPhraseTable<Heading>([
     'this|it one? goes|going to',
     'send|make it|this out? to',
   ],
-  [{ name: 'possible' }, 'job? for ,?', 'client|customer|charge|send|give'],
+  [{ name: 'possible' }, 'job? for ,?', 'to ,', 'client|customer|charge|send|give'],
 ]);
 
 export const TITLES = createWordSet('mr mrs ms miss mister missus dr doctor prof pastor rev st');
@@ -48,10 +48,11 @@ export const NAME_JOINERS = createWordSet('and & of de la van von der');
 
 /** End a business name that has no capital letters to mark its end. */
 export const BUSINESS_SUFFIXES = createWordSet(`
-  inc llc ltd co corp company group partners associates holdings properties management realty
-  rentals apartments homes hoa association church school academy clinic dental cafe bakery
-  restaurant diner grill bistro brewing brewery market hotel inn salon studio gym fitness yoga farm
-  farms motors logistics construction builders media publishing center family sons brothers
+  academy apartments associates association bakery bistro brewery brewing brothers builders cafe
+  center church clinic co company construction corp dental diner family farm farms fitness grill
+  group gym hoa holdings homes hotel inc inn llc logistics ltd management market media motors
+  offices partners properties publishing realty rentals restaurant salon school services shop sons
+  store studio supply yoga
 `);
 
 /** Belong to a name although a comma or a lower-case letter comes first. */

@@ -9,46 +9,46 @@ export const GENERIC_GOODS = createWordSet(
 
 /** Bought by measure, so "20 ft pipe" is a quantity. */
 export const BULK_GOODS = createWordSet(`
-  410a acid adhesive antifreeze asphalt backing bedding bleach cable casing cat5 cat6 caulk caulking
-  cement chlorine cladding cleaner coating compost compound concrete conduit coolant coping copper
-  crusher_run decking degreaser detergent dirt disinfectant drip_edge ducting dye edging emulsion
-  enamel epoxy fabric felt fencing fertilizer filler flashing floor_finish fluid foam food freon
-  fuel gas glue granite gravel grout hardwood herbicide insulation killer lacquer laminate lime
-  lining loam lotion lubricant lumber marble mastic matting melt membrane mix molding mortar
+  410a acid acrylic adhesive antifreeze asphalt backing bedding bleach cable casing cat5 cat6 caulk
+  caulking cement chlorine cladding cleaner coating compost compound concrete conduit coolant coping
+  copper crusher_run decking degreaser detergent dirt disinfectant drip_edge ducting dye edging
+  emulsion enamel epoxy fabric felt fencing fertilizer filler flashing floor_finish fluid foam food
+  freon fuel gas glue granite gravel grout hardwood herbicide insulation killer lacquer laminate
+  lime lining loam lotion lubricant lumber marble mastic matting melt membrane mix molding mortar
   moulding mud mulch netting oil oxide padding paint paneling paper paste pesticide pex pipe piping
   planking plaster plastic plywood polyurethane porcelain powder primed_mdf primed_pine primed_trim
-  primer putty pvc quartz r134a r22 r410a rebar refrigerant remover resin rock romex salt sand
-  sanded_grout sealant sealer seed sheathing sheeting sheetrock shelving silicone skirting slurry
-  soap sod soil solder solution spackle spray stabilizer stain stone stone_dust straw tape thinner
-  thinset topsoil treated_lumber treated_wood tubing turf underlayment varnish vinyl wainscoting
-  water wax weather_stripping weatherstripping wire wood wrap
+  primer putty pvc quartz r134a r22 r410a rebar refrigerant remover repair_mortar resin rock romex
+  salt sand sanded_grout sealant sealer seed sheathing sheeting sheetrock shelving silicone skirting
+  slurry soap sod soil solder solution spackle spray stabilizer stain stone stone_dust straw tape
+  thinner thinset topsoil treated_lumber treated_wood tubing turf underlayment varnish vinyl
+  wainscoting water wax weather_stripping weatherstripping wire wood wrap
 `);
 
 /** Small goods that are used up and not worked on, so "mounting bracket" is not work. */
 export const SUPPLIES = createWordSet(`
-  adapter album anchor bag bait bead bearing bit blade blanket bolt book boot box bracket brush
+  adapter album anchor bag bait bead bearing belt bit blade blanket bolt book boot box bracket brush
   bushing cabinet_pull cap clamp clip cloth connector cord coupling cover cushion cylinder disc
   downspout drawer_pull elbow fastener filter fitting flange flapper fob fuse gasket grille hanger
-  head hose install_kit joist junction kit latch liner nail nozzle nut oring pad pan paver picket
-  plate plug pole print pull_chain rafter rebuild_kit register relay remote repair_kit ring roller
-  sanding_screen sandpaper screw section shim spacer sponge spout sprayer spring stake station
-  stopper strap string textbook tie trap tray treated_post valve vent wiper workbook
+  harness head hose install_kit joist junction kit latch liner nail nozzle nut oring pad pan paver
+  picket plate plug pole print pull_chain rafter rebuild_kit register relay remote repair_kit ring
+  roller sanding_screen sandpaper screw section shim spacer sponge spout sprayer spring stake
+  station stopper strap string textbook tie trap tray treated_post valve vent wiper workbook
 `);
 
 /** Bought by the piece, so "50 gal heater" is a size. */
 export const PIECE_GOODS = createWordSet(`
-  ac alternator arm_assembly battery beam belt blower board boiler breaker bulb burner_assembly
-  camera capacitor cartridge charger coil compressor condenser conditioner contactor deadbolt
-  detector dimmer disconnect_box disconnect_switch dishwasher door_frame door_sweep doorbell
-  drain_assembly dryer edge_trim element engine_mount equipment evaporator extension fan faucet
-  fixture float_switch furnace garbage_disposal generator handle handler headlight_assembly heater
-  hinge hood housing hub_assembly igniter ignition key key_copies knob ladder light line_set lock
-  lock_set meter minisplit module motor motor_assembly motor_mount muffler new_disposal opener
-  outlet panel plant post pressure_tank pump pump_assembly quick_disconnect radiator range
-  receptacle rod rotor router run_cap run_capacitor seal sensor service_panel showerhead skylight
-  softener spigot starter strip strut strut_assembly stud subpanel switch system tank tarp
-  thermocouple thermostat tire transformer transmission tv tv_mount unit vacuum_breaker
-  valve_assembly vanity wall_mount washer
+  ac alternator arm_assembly battery beam blower board boiler breaker bulb burner_assembly camera
+  capacitor cartridge charger coil compressor condenser conditioner contactor deadbolt detector
+  dimmer disconnect_box disconnect_switch dishwasher door_frame door_sweep doorbell drain_assembly
+  dryer edge_trim element engine_mount equipment evaporator extension fan faucet fixture
+  float_switch furnace garbage_disposal generator handle handler headlight_assembly heater hinge
+  hood housing hub_assembly igniter ignition key key_copies knob ladder light line_set lock lock_set
+  meter minisplit module motor motor_assembly motor_mount muffler new_disposal opener outlet panel
+  plant post pressure_tank pump pump_assembly quick_disconnect radiator range receptacle rod rotor
+  router run_cap run_capacitor seal sensor service_panel showerhead skylight softener spigot starter
+  strip strut strut_assembly stud subpanel switch system tank tarp thermocouple thermostat tire
+  transformer transmission tv tv_mount unit vacuum_breaker valve_assembly vanity wall_mount
+  wash_motor washer
 `);
 
 /** Both sold and worked on. */

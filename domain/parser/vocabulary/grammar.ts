@@ -106,10 +106,10 @@ export type CorrectionStrength = 'weak' | 'medium' | 'strong';
  */
 export const CORRECTION_MARKERS = createPhraseTable<CorrectionStrength>([
   ['weak', 'no|nope|wait', 'hold|hang on', 'call it|that'],
-  ['medium', 'actually|sorry', 'oh wait|no'],
+  ['medium', 'actually|sorry|correction', 'oh wait|no'],
   [
     'strong',
-    'oops|correction',
+    'oops',
     'i mean|meant',
     'or rather',
     'my bad|mistake',

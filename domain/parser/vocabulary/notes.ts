@@ -9,7 +9,7 @@ export const NOTE_PREFIXES = createPhraseSet(
 /** An unpriced clause with one of these is a note and not an item. */
 export const NOTE_CUES = createPhraseSet(
   '<terms>|warranty|warrantied|warranted|guarantee|guaranteed|valid|expires',
-  'recommend|recommended|recommends|suggest|advise|advised|please|thank|thanks|remember|reminder',
+  'recommend|recommended|recommends|suggest|advise|advised|please|pls|thank|thanks|remember|reminder',
   'deposit|upfront|payable|accept|accepted|venmo|zelle|paypal|interest|overdue|completion',
   'supplied|supplying|provided|providing|provides|excludes|excluded',
   'if|unless|until|must|dont|avoid|keep|stay|allow|should|will|ill',

@@ -47,6 +47,7 @@ export const PRICE_SUFFIXES = createPhraseTable<PriceTerms>([
     'for all|both of them|it|those',
     'for both|everything',
     'for the lot|pair|set|bunch',
+    'for all <number>',
     'for the whole thing|job|lot',
   ],
 ]);

@@ -84,7 +84,7 @@ export const PARTIAL_DISCOUNT_SCOPES = createPhraseSet(
 /** Words that can follow a discount as part of it. */
 export const DISCOUNT_REMARKS = createWordSet(
   ...DISCOUNT_REASONS,
-  'being discount coupon total bill whole job thing everything',
+  'being discount coupon total top bill whole job thing everything',
 );
 
 const DEPOSIT = 'down? deposit|downpayment|prepayment|advance|payment';

@@ -73,6 +73,8 @@ describe('numbers in descriptions', () => {
     '12 by 14 deck',
     'NEMA 14-50 receptacle',
     'Cat 6 cable',
+    'Ram 1500 brakes',
+    'Hung a 65 in TV',
     'Set of 4 tires',
     '96% furnace',
     '24 hour emergency call',
@@ -97,6 +99,10 @@ describe('numbers without a unit or currency', () => {
     ['two 3/4 inch valves at 24', ['3/4 inch valves: 2 ea × 2400']],
   ])('reads "%s"', (text, expectedLines) => {
     expect(parseLines(text)).toEqual(expectedLines);
+  });
+
+  test('flags digits that could be a label, before a price with a currency', () => {
+    expect(parseLines('cabin 204 fix rod $35')[0]).toBe('Cabin: 1 ea × 20400 (ambiguousNumber)');
   });
 
   test('separates a spoken rate from the count after it', () => {

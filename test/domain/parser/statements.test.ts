@@ -89,6 +89,7 @@ describe('payments', () => {
     'they put down five hundred',
     'deposit of $500 already paid',
     'less $500 deposit',
+    'minus the $500 they gave me',
     'customer paid $500 by check',
   ])('reads "%s"', (phrase) => {
     expect(parseText(`${ITEM} ${phrase}`)).toEqual({ lines: ITEM_LINES, amountPaidMinor: 50000 });

@@ -4,7 +4,7 @@ import { tokenizeText } from '@/domain/parser/tokenizeText';
 test.each([
   ['keeps a grouped number whole', '$1,250.50, done', '$|1,250.50|,|done'],
   ['separates a unit from its number', '2.5hrs@60', '2.5|hrs|@|60'],
-  ['keeps a model whole', 'F-150 5W-30 r134a', 'F-150|5W-30|r134a'],
+  ['keeps a model whole', 'F-150 5W-30 r134a H11', 'F-150|5W-30|r134a|H11'],
   ['keeps a dimension whole', '2x4s 12x14', '2x4s|12x14'],
   ['separates a multiplier from its number', '2x x5', '2|x|x|5'],
   ['separates an item from its price', 'labor-150', 'labor|-|150'],

@@ -60,7 +60,7 @@ export function ProductOffer({ purchase, disabled }: ProductOfferProps): ReactEl
         disabled={disabled}
         onPress={() => product && purchase.purchaseProduct(product.id)}
       />
-      <Text variant="caption" tone="muted" className="text-center">
+      <Text variant="caption" tone="muted" className="max-w-[296px] self-center text-center">
         {getRenewalTerms(product)}
         {'\n'}Sync doesn’t bring documents back after a reinstall or on a new phone.
       </Text>

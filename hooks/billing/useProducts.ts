@@ -7,7 +7,7 @@ import type { Product } from '@/domain/product';
 
 import { getStoreFailure } from './getStoreFailure';
 
-export interface ProductCatalog {
+interface ProductCatalog {
   /** Empty while loading and after a failure. */
   products: Product[];
   failure: StoreFailure | null;

@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Above a proxy's usual 60 s, so that it never reuses a connection that the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 /** Resolves after SIGTERM or SIGINT, once the requests in progress have finished. */
 export async function serveUntilSignal(
@@ -16,7 +18,7 @@ export async function serveUntilSignal(
     // npm forwards the signal that the terminal also sends, so the listeners stay registered.
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
-  const server = createServer(app).listen(port);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app).listen(port);
   await once(server, 'listening');
   logger.info({ port: (server.address() as AddressInfo).port }, 'listening');
 

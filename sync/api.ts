@@ -4,7 +4,6 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 import { MAX_LOGO_BYTES } from '@/domain/limits';
 import { countJsonBytes } from '@/domain/sync/batchSize';
-import { MAX_BATCH_BYTES } from '@/domain/sync/limits';
 import {
   type AuthRequest,
   type AuthResponse,
@@ -19,6 +18,9 @@ import type { Mutation } from '@/domain/sync/syncRecord';
 
 import { type ApiRequest, parseResponse, sendRequest } from './sendRequest';
 import type { SyncContext } from './SyncContext';
+
+/** A page of 100 long documents. Allowing for the maximum would make a stalled pull wait 5 minutes. */
+const PULL_PAGE_BYTES = 1_000_000;
 
 export interface AccountApi {
   /** Returns null if the push is too large. */
@@ -58,7 +60,7 @@ export function createAccountApi(context: SyncContext, token: string): AccountAp
       const response = await sendWithToken({
         url: '/sync/pull',
         params: { since },
-        transferBytes: MAX_BATCH_BYTES,
+        transferBytes: PULL_PAGE_BYTES,
         expectedStatuses: [200],
       });
       return parseResponse(pullResponseSchema, response);

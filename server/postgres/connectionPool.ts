@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+import uniqueId from 'lodash/uniqueId';
 import {
   DatabaseError,
   Pool,
@@ -34,9 +36,14 @@ function rethrowDriverError(error: unknown): never {
   throw new ApiError('unavailable', 'the database is unavailable', { cause: error });
 }
 
+/** PostgreSQL parses and plans a named statement once for each connection. */
+const getStatementName = memoize((_sql: string) => uniqueId('statement_'));
+
 function createQueryRunner(connection: Pool | PoolClient): RunQuery {
-  return async (sql, parameters) =>
-    (await connection.query(sql, parameters).catch(rethrowDriverError)).rows;
+  return async (text, values) => {
+    const statement = { name: getStatementName(text), text, values };
+    return (await connection.query(statement).catch(rethrowDriverError)).rows;
+  };
 }
 
 export function createConnectionPool(databaseUrl: string, logger: Logger): ConnectionPool {

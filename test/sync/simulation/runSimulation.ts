@@ -24,7 +24,7 @@ import {
 } from './invariants';
 import { createRandom } from './random';
 import type { Simulation, SimulationEvent, Step } from './Simulation';
-import { changeData, createRecord } from './userSteps';
+import { changeData, createRecord, editOnEveryDevice } from './userSteps';
 
 const STEP_COUNT = 16;
 const MAX_RECOVERY_ROUNDS = 5;
@@ -32,7 +32,8 @@ const MAX_RECOVERY_ROUNDS = 5;
 const STEP_DURATIONS_MS = [0, 1_000, 60_000];
 
 const PRO_STEPS: [number, Step][] = [
-  [20, changeData],
+  [11, changeData],
+  [7, editOnEveryDevice],
   [16, syncWithFaults],
   [3, syncUntilCrash],
   [1, (simulation) => renewSubscription(simulation)],

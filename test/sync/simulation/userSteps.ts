@@ -92,8 +92,12 @@ const changeLogo: Step = ({ random }, device) =>
 export const changeData: Step = (simulation, device) =>
   simulation.random.drawWeighted([
     [2, createRecord],
-    [10, editRecord],
+    [5, editRecord],
     [2, deleteRecord],
     [1, editProfile],
     [1, changeLogo],
   ])(simulation, device);
+
+export const editOnEveryDevice: Step = async (simulation) => {
+  for (const device of simulation.devices) await editRecord(simulation, device);
+};

@@ -52,14 +52,15 @@ export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement 
           <ScrollView
             ref={transcriptRef}
             nestedScrollEnabled
-            className="h-[106px]"
+            // Exactly three lines tall, so that scrolling never cuts through one.
+            className="my-3.5 h-[78px]"
             onContentSizeChange={() => transcriptRef.current?.scrollToEnd()}
           >
             <Pressable
               role="button"
               accessibilityHint="Stops listening, so that you can edit the text"
               onPress={handleTranscriptPress}
-              className="min-h-[106px] px-4 py-3.5 active:opacity-70"
+              className="min-h-[78px] px-4 active:opacity-70"
             >
               <Text variant="field" tone={text ? 'default' : 'placeholder'} style={TEXT_STYLE}>
                 {text ? text.slice(0, interimIndex) : PLACEHOLDER}

@@ -52,7 +52,10 @@ export function ClientCard({ client }: { client: ClientSummary }): ReactElement 
         {archived && <Chip label="Archived" icon="archive-outline" />}
       </View>
       {balances.map(({ currency, unpaidMinor, overdueMinor }) => (
-        <View key={currency} className="flex-row flex-wrap border-t border-hero-border pt-3">
+        <View
+          key={currency}
+          className="flex-row flex-wrap gap-y-2 border-t border-hero-border pt-3"
+        >
           {renderAmount('Unpaid', unpaidMinor, currency)}
           {renderAmount('Overdue', overdueMinor, currency)}
         </View>

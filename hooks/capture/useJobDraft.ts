@@ -1,4 +1,5 @@
-import { useDeferredValue, useId, useMemo } from 'react';
+import { useId, useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { useRegion } from '@/context/RuntimeContext';
 import { getParserRecords, type ParserRecords } from '@/db/parserRecords';
@@ -9,12 +10,23 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 const NO_RECORDS: ParserRecords = { clients: [], savedLineItems: [] };
 /** Up to this length, parsing is fast enough to run in the same render as the keystroke. */
 const MAX_IMMEDIATE_PARSE_LENGTH = 1_000;
+const PARSE_DELAY_MS = 300;
+const PARSE_MAX_DELAY_MS = 1_500;
 
 interface JobDraftState {
   /** For display. It can lag behind a long `text`. */
   previewDraft: JobDraft;
   /** Waits for the saved clients and prices, if they are still loading. */
   createFinalDraft: (finalText: string) => Promise<JobDraft>;
+}
+
+/** Returns `text`, debounced while it is long. */
+function usePreviewText(text: string): string {
+  const isLong = text.length > MAX_IMMEDIATE_PARSE_LENGTH;
+  const [debouncedText] = useDebounce(isLong ? text : null, PARSE_DELAY_MS, {
+    maxWait: PARSE_MAX_DELAY_MS,
+  });
+  return isLong ? (debouncedText ?? text) : text;
 }
 
 /** Applies `text` to `baseInput`. Saved clients and prices load once, when `enabled` is first true. */
@@ -38,8 +50,7 @@ export function useJobDraft(
     [referenceDate, locale, currency, records],
   );
 
-  const deferredText = useDeferredValue(text);
-  const previewText = text.length > MAX_IMMEDIATE_PARSE_LENGTH ? deferredText : text;
+  const previewText = usePreviewText(text);
   const previewDraft = useMemo(
     () => createJobDraft(previewText, { baseInput, canChangeType }, context),
     [previewText, baseInput, canChangeType, context],

@@ -33,7 +33,10 @@ captureStates('capture', [
   {
     name: 'listening',
     ...LISTENING,
-    steps: (page, app) => emitSpeech(page, app, SPOKEN_JOB, 'due in two weeks'),
+    async steps(page, app) {
+      await emitSpeech(page, app, SPOKEN_JOB, 'due in two weeks');
+      await page.getByText(CLIENTS.cafe.name, { exact: true }).waitFor();
+    },
   },
   { name: 'idle', ...TYPING },
   {

@@ -18,14 +18,19 @@ async function submitInvalidForm(page: Page) {
 }
 
 captureStates('settings', [
-  { name: 'free', ...SETTINGS },
+  { name: 'free', ...SETTINGS, steps: (page) => page.getByText('Sharing is off').waitFor() },
   {
     name: 'pro',
     ...SETTINGS,
     plan: 'pro',
     steps: (page) => page.getByText('Everything is synced').waitFor(),
   },
-  { name: 'lapsed', ...SETTINGS, plan: 'lapsed' },
+  {
+    name: 'lapsed',
+    ...SETTINGS,
+    plan: 'lapsed',
+    steps: (page) => page.getByText('Paused because Pro ended').waitFor(),
+  },
   {
     name: 'restore found',
     route: '/settings',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,7 @@ interface TotalsRowProps {
   isEmphasized?: boolean;
 }
 
-export function TotalsRow({
+export const TotalsRow = memo(function TotalsRow({
   label,
   amount,
   sheetName,
@@ -51,4 +51,4 @@ export function TotalsRow({
       {content}
     </View>
   );
-}
+});

@@ -100,7 +100,8 @@ export const LineFields = memo(function LineFields({
           prefix={getCurrencySymbol(currency, locale)}
           placeholder={formatMoneyInput(0, currency, locale)}
           keyboardType="decimal-pad"
-          selectTextOnFocus
+          // The selection is asynchronous, so in an empty field it could catch the first digits.
+          selectTextOnFocus={!isNew && !isPriceMissing}
           autoFocus={isPriceMissing}
           className="grow basis-[120px]"
         />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,8 +14,6 @@ import { computeLineAmount } from '@/domain/totals';
 import { LINE_KIND_ICONS } from './lineKindIcons';
 
 const MAX_TEXT_LINES = 3;
-/** In a narrower window, or with larger text, the description needs the icon's width. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 340;
 
 interface LineRowProps {
   line: LineContent & { needsReview: boolean; reviewReason?: ReviewReason | null };
@@ -25,8 +23,6 @@ interface LineRowProps {
 
 export function LineRow({ line, currency, onPress }: LineRowProps): ReactElement {
   const { locale } = useRegion();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON;
   const title = getLineTitle(line);
   const amount = formatMoney(computeLineAmount(line), currency, locale);
   const pricing = formatLinePricing(line, currency, locale) + (line.taxable ? '' : ' · No tax');
@@ -37,7 +33,7 @@ export function LineRow({ line, currency, onPress }: LineRowProps): ReactElement
     return (
       <ListRow
         {...rowProps}
-        icon={hasIcon ? LINE_KIND_ICONS[line.kind] : undefined}
+        icon={LINE_KIND_ICONS[line.kind]}
         subtitle={pricing}
         value={amount}
         accessibilityLabel={`${title}, ${pricing}, ${amount}`}
@@ -55,7 +51,7 @@ export function LineRow({ line, currency, onPress }: LineRowProps): ReactElement
     <ListRow
       {...rowProps}
       tone="warning"
-      icon={hasIcon ? 'help' : undefined}
+      icon="help"
       subtitle={details.join('\n')}
       trailing={
         <View className="items-end gap-1">

@@ -25,7 +25,7 @@ export function DeletePresetButton({ preset, onDeleted }: DeletePresetButtonProp
       <IconButton icon="trash-outline" label="Delete" onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         visible={isConfirming}
-        title={`Delete ${preset.name}?`}
+        title={`Delete “${preset.name}”?`}
         message="This can’t be undone. Invoices and estimates that used it stay as they are."
         confirmLabel="Delete preset"
         destructive

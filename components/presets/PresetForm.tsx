@@ -79,7 +79,7 @@ export function PresetForm({ preset, isNew = false }: PresetFormProps): ReactEle
         onChange={handleLinesChange}
         openLine={openLine}
         onOpenLine={setOpenLine}
-        emptyMessage="Add the labor and materials that this job usually takes."
+        emptyMessage="Add this job’s usual labor and materials."
         header={
           <>
             <ConflictCopyBanner label={preset.name} />

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Platform } from 'react-native';
 
 import { ChoiceChips } from '@/components/forms/ChoiceChips';
 import type { SheetVisibilityProps } from '@/components/forms/SheetSlot';
@@ -46,12 +45,6 @@ export function DateSheet({
     ? [{ label: 'No date', isSelected: value === null, onPress: onClear }]
     : [];
 
-  function handlePick(date: CalendarDate): void {
-    // A choice closes the Android dialog. The iOS calendar also reports a change of month.
-    if (Platform.OS === 'android') setIsPicking(false);
-    onChange(date);
-  }
-
   return (
     <Sheet {...sheetProps} footer={<Button label="Done" onPress={sheetProps.onClose} />}>
       <ChoiceChips choices={[...dateChoices, ...clearChoices]} />
@@ -68,7 +61,7 @@ export function DateSheet({
             value={value ?? minimumDate ?? today}
             minimumDate={minimumDate}
             accentColor={colors.primary}
-            onChange={handlePick}
+            onChange={onChange}
             onDismiss={() => setIsPicking(false)}
           />
         )}

@@ -5,5 +5,4 @@ export const NUMBER_FIELD_PROPS = {
   placeholder: '0',
   keyboardType: 'decimal-pad',
   autoFocus: true,
-  selectTextOnFocus: true,
 } satisfies TextInputProps;

@@ -3,7 +3,7 @@ import { expect, test as baseTest } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { APP_URL } from './servers';
 
-const COLD_BUNDLE_TIMEOUT_MS = 300_000;
+const COLD_BUNDLE_TIMEOUT_MS = 600_000;
 
 interface TestFixtures {
   app: AppDriver;

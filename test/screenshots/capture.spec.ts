@@ -35,7 +35,7 @@ captureStates('capture', [
     ...LISTENING,
     async steps(page, app) {
       await emitSpeech(page, app, SPOKEN_JOB, 'due in two weeks');
-      await page.getByText(CLIENTS.cafe.name, { exact: true }).waitFor();
+      await page.getByText(CLIENTS.cafe.name, { exact: true }).filter({ visible: true }).waitFor();
     },
   },
   { name: 'idle', ...TYPING },

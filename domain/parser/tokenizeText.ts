@@ -61,6 +61,12 @@ function isNumeral(token: Token | undefined): boolean {
   return /\d/.test(token?.text ?? '');
 }
 
+/** False for the "h" of "2h30m", which belongs to the number before it. */
+function startsCompound(tokens: Tokens, index: number): boolean {
+  const followsNumeral = !tokens[index]?.hasSpaceBefore && isNumeral(tokens[index - 1]);
+  return !followsNumeral && ALPHANUMERIC.test(getKey(tokens, index));
+}
+
 function continuesCompound(tokens: Tokens, index: number): boolean {
   const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!previous || !token || token.hasSpaceBefore) return false;
@@ -90,8 +96,7 @@ function isAmountExpression(parts: Tokens): boolean {
 
 /** Reads "tune-up", "5W-30" or "2x4s" as one word, so that its digits are never an amount. */
 function readCompound(tokens: Tokens, index: number): Span | undefined {
-  if (!continuesCompound(tokens, index + 1) || !ALPHANUMERIC.test(getKey(tokens, index)))
-    return undefined;
+  if (!continuesCompound(tokens, index + 1) || !startsCompound(tokens, index)) return undefined;
   const isPart = (_: Token, partIndex: number): boolean => continuesCompound(tokens, partIndex);
   const end = skipWhile(tokens, index + 1, isPart, MAX_COMPOUND_LENGTH);
   if (isAmountExpression(tokens.slice(index, end))) return undefined;

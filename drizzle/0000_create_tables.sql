@@ -73,7 +73,7 @@ CREATE TABLE `documents` (
 );
 --> statement-breakpoint
 CREATE INDEX `documents_by_issue_date` ON `documents` (`deleted`,`type`,`issue_date`,`created_at`,`id`,`search_text`);--> statement-breakpoint
-CREATE INDEX `documents_by_status` ON `documents` (`deleted`,`type`,`status`,`currency`,`due_date`,`total`,`amount_paid_minor`);--> statement-breakpoint
+CREATE INDEX `documents_by_status` ON `documents` (`deleted`,`type`,`status`,`currency`,`issue_date`,`created_at`,`id`,`due_date`,`total`,`amount_paid_minor`);--> statement-breakpoint
 CREATE INDEX `documents_by_client` ON `documents` (`client_id`,`deleted`,`currency`,`type`,`status`,`due_date`,`total`,`amount_paid_minor`);--> statement-breakpoint
 CREATE INDEX `documents_by_number` ON `documents` (`number_key`,`type`,`deleted`);--> statement-breakpoint
 CREATE INDEX `documents_by_creation` ON `documents` (`deleted`,`currency`,`created_at`);--> statement-breakpoint

@@ -18,8 +18,8 @@ export function SyncNotesSection(): ReactElement {
         />
         <ListRow
           icon="shield-checkmark-outline"
-          title="Your words stay here"
-          subtitle="Transcripts and unsaved drafts never sync. You can delete a synced copy in Privacy."
+          title="What stays private"
+          subtitle="Transcripts and unsaved drafts never sync. Manage your copy in Privacy."
           onPress={() => router.navigate('/privacy')}
         />
       </RowGroup>

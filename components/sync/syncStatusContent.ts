@@ -23,18 +23,24 @@ export const SYNC_STATUS_CONTENT: Record<SyncStatus, { icon: IconName; message: 
     icon: 'shield-checkmark',
     message: 'Sync continues once the store confirms your plan. Your work is safe on this phone.',
   },
-  syncing: { icon: 'sync', message: 'You can keep working while this finishes.' },
+  syncing: {
+    icon: 'sync',
+    message: 'Your changes are on their way. You can keep working while this finishes.',
+  },
   offline: {
     icon: 'cloud-offline',
     message: 'Your work is safe on this phone. It syncs by itself when you’re back online.',
   },
   retrying: {
     icon: 'time',
-    message: 'The problem is on our side. Your work is safe on this phone, with nothing to redo.',
+    message: 'Your work is safe on this phone. Saybill keeps trying, so there’s nothing to redo.',
   },
   rejected: {
     icon: 'alert-circle',
-    message: 'Everything else is synced. See below for what to fix.',
+    message: 'Everything else is synced. The list below shows what to check.',
   },
-  synced: { icon: 'cloud-done', message: 'Each change syncs by itself as soon as you save it.' },
+  synced: {
+    icon: 'cloud-done',
+    message: 'Your copy in the cloud is up to date. Each change syncs as soon as you save it.',
+  },
 };

@@ -21,7 +21,7 @@ export function formatSyncStatus({ status, pendingCount, rejectedCount }: SyncSu
     case 'offline':
       return pendingCount > 0 ? `${changes} waiting to sync` : 'Waiting for a connection';
     case 'retrying':
-      return 'Couldn’t sync, trying again soon';
+      return 'Couldn’t sync right now';
     case 'rejected':
       return `${formatCount(rejectedCount, 'item')} couldn’t sync`;
     case 'synced':

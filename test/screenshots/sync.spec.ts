@@ -8,6 +8,7 @@ import { captureStates, type ScreenState } from './captureStates';
 import { clickButtons } from './clickButtons';
 
 const PRO = { data: TYPICAL_DATA, plan: 'pro', route: '/sync' } as const;
+const FIRST_SYNC_TIMEOUT_MS = 60_000;
 const API_ROUTES = /\/(auth|sync)\/(device|push|pull)/;
 const FAILED_REQUEST = /Failed to load resource/;
 
@@ -28,15 +29,17 @@ const DATA_WITH_COPIES = {
 };
 
 function waitForStatus(page: Page, name: string | RegExp) {
-  return page.getByRole('heading', { name }).waitFor();
+  return page.getByRole('heading', { name }).waitFor({ timeout: FIRST_SYNC_TIMEOUT_MS });
 }
 
 async function turnSyncOff(page: Page) {
   await waitForStatus(page, 'Everything is synced');
-  await clickButtons(page, /Your words stay here/, /Delete my synced copy/, 'Delete synced copy');
+  await clickButtons(page, /What stays private/, /Delete my synced copy/, 'Delete synced copy');
   await page.getByRole('button', { name: /Turn sync back on/ }).waitFor();
   await clickButtons(page, 'Back');
-  await waitForStatus(page, 'Sync is off');
+  await page
+    .getByRole('heading', { name: 'Sync is off' })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'end' }));
 }
 
 function invalidateClientEmail(route: Route) {
@@ -52,7 +55,6 @@ function interceptFirstPush(
   expectedStatus: RegExp,
 ): ScreenState['steps'] {
   return async (page, app) => {
-    await waitForStatus(page, 'Everything is synced');
     await page.route('**/sync/push', handleRoute);
     await app.launch(PRO);
     await waitForStatus(page, expectedStatus);
@@ -61,18 +63,16 @@ function interceptFirstPush(
 
 captureStates('sync', [
   { name: 'synced', ...PRO, steps: (page) => waitForStatus(page, 'Everything is synced') },
-  { name: 'syncing', ...PRO, isLoading: true, steps: interceptFirstPush(() => {}, /Syncing \d+/) },
+  { name: 'syncing', isLoading: true, steps: interceptFirstPush(() => {}, /Syncing \d+/) },
   {
     name: 'waiting offline',
-    ...PRO,
     allowedConsoleErrors: [FAILED_REQUEST],
     steps: interceptFirstPush((route) => route.abort(), /changes waiting to sync/),
   },
   {
     name: 'retrying',
-    ...PRO,
     allowedConsoleErrors: [FAILED_REQUEST],
-    steps: interceptFirstPush((route) => route.fulfill({ status: 503, json: {} }), /trying again/),
+    steps: interceptFirstPush((route) => route.fulfill({ status: 503, json: {} }), /right now/),
   },
   {
     name: 're-checking',
@@ -85,11 +85,18 @@ captureStates('sync', [
       await waitForStatus(page, 'Checking your Pro plan');
     },
   },
-  { name: 'lapsed', ...PRO, plan: 'lapsed' },
+  {
+    name: 'lapsed',
+    ...PRO,
+    steps: async (page, app) => {
+      await waitForStatus(page, 'Everything is synced');
+      await app.launch({ plan: 'lapsed', route: '/sync' });
+      await waitForStatus(page, 'Paused because Pro ended');
+    },
+  },
   { name: 'off', ...PRO, steps: turnSyncOff },
   {
     name: 'item rejected',
-    ...PRO,
     allowedConsoleErrors: [FAILED_REQUEST],
     steps: interceptFirstPush(invalidateClientEmail, /1 item couldn’t sync/),
   },
@@ -119,7 +126,7 @@ captureStates('sync', [
     phone: 'small',
     steps: async (page) => {
       await waitForStatus(page, 'Everything is synced');
-      await page.getByText('Your words stay here').scrollIntoViewIfNeeded();
+      await page.getByText('What stays private').scrollIntoViewIfNeeded();
     },
   },
 ]);

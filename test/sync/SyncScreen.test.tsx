@@ -59,7 +59,7 @@ test('Sync now is busy during a run', async () => {
 test('Sync now recovers from a server error and confirms it', async () => {
   server.setInterceptor(() => ({ status: 500 }));
   await renderSyncApp();
-  await findStatus('Couldn’t sync, trying again soon');
+  await findStatus('Couldn’t sync right now');
   server.setInterceptor(null);
 
   await pressButton('Sync now');

@@ -31,7 +31,7 @@ test.each([
   [{ lastError: 'offline', isRunning: true }, 'Syncing…'],
   [{ lastError: 'offline' }, 'Waiting for a connection'],
   [{ lastError: 'offline', pendingCount: 3, rejectedCount: 1 }, '3 changes waiting to sync'],
-  [{ lastError: 'failed' }, 'Couldn’t sync, trying again soon'],
+  [{ lastError: 'failed' }, 'Couldn’t sync right now'],
   [{ rejectedCount: 1 }, '1 item couldn’t sync'],
 ])('%j reads "%s"', (changes, expectedText) => {
   const state = { ...SYNCED_STATE, ...changes };

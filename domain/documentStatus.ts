@@ -8,6 +8,11 @@ export const DOCUMENT_TYPE_LABELS: Record<DocumentType, string> = {
   estimate: 'Estimate',
 };
 
+export const DUE_DATE_LABELS: Record<DocumentType, string> = {
+  invoice: 'Due',
+  estimate: 'Valid until',
+};
+
 export const DOCUMENT_STATUSES = [
   'draft',
   'sent',

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { useToast } from '@/components/ui/useToast';
-import { useServices } from '@/context/RuntimeContext';
 import { deleteDocument, setDocumentStatus } from '@/db/documents/documentLifecycle';
 import { createDuplicateDraft } from '@/db/documents/duplicateDraft';
 import type { Document } from '@/domain/document';
@@ -9,6 +8,7 @@ import { type DocumentStatus, STATUS_LABELS } from '@/domain/documentStatus';
 
 import { checkFulfilled } from './checkFulfilled';
 import { useDatabaseMutation } from './useDatabaseMutation';
+import { useSuccessFeedback } from './useSuccessFeedback';
 
 export type DocumentReference = Pick<Document, 'id' | 'type' | 'number' | 'status'>;
 
@@ -22,15 +22,13 @@ interface DocumentActions {
 }
 
 export function useDocumentActions(): DocumentActions {
-  const { haptics } = useServices();
   const { showToast } = useToast();
+  const showSuccess = useSuccessFeedback();
 
   const statusChange = useDatabaseMutation<void, DocumentReference>(setDocumentStatus, {
     errorMessage: 'Could not change the status, try again',
-    onSuccess: (_result, { number, status }) => {
-      haptics.playFeedback('saved');
-      showToast(`${number} marked ${STATUS_LABELS[status].toLowerCase()}`);
-    },
+    onSuccess: (_result, { number, status }) =>
+      showSuccess('saved', `${number} marked ${STATUS_LABELS[status].toLowerCase()}`),
   });
   const duplication = useDatabaseMutation<string, DocumentReference>(createDuplicateDraft, {
     errorMessage: 'Could not make a copy, try again',
@@ -43,10 +41,7 @@ export function useDocumentActions(): DocumentActions {
     (session, { id }: DocumentReference, now) => deleteDocument(session, id, now),
     {
       errorMessage: 'Could not delete, try again',
-      onSuccess: (_result, { number }) => {
-        haptics.playFeedback('deleted');
-        showToast(`${number} deleted`);
-      },
+      onSuccess: (_result, { number }) => showSuccess('deleted', `${number} deleted`),
     },
   );
 

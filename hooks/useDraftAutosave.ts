@@ -5,13 +5,14 @@ import { onBackground } from '@/context/appState';
 import { deleteUnsavedDraft, putUnsavedDraft } from '@/db/unsavedDrafts';
 import type { DraftContent } from '@/domain/unsavedDraft';
 
+import { checkFulfilled } from './checkFulfilled';
 import { useDatabaseMutation } from './useDatabaseMutation';
 
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_DELAY_MS = 2_000;
 
 /** A `content` of null deletes the stored draft. */
-export interface DraftAutosave {
+interface DraftAutosave {
   /** Writes shortly, or at once if the screen unmounts or the app goes to the background. */
   scheduleWrite: (content: DraftContent | null) => void;
   /** Replaces any scheduled write. Returns whether it committed; a failure shows a toast. */
@@ -40,10 +41,7 @@ export function useDraftAutosave(documentId: string): DraftAutosave {
 
   function writeNow(content: DraftContent | null): Promise<boolean> {
     scheduleWrite.cancel();
-    return mutateAsync(content).then(
-      () => true,
-      () => false,
-    );
+    return checkFulfilled(mutateAsync(content));
   }
 
   return { scheduleWrite, writeNow };

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/RuntimeContext';
 
-/** Opens Capture for each app icon quick action. It pushes, so open work stays underneath. */
+/** Opens Capture for each app icon quick action. It pushes, so open screens stay mounted. */
 export function useQuickActions(): void {
   const { quickActions } = useServices();
   useEffect(

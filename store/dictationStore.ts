@@ -159,6 +159,10 @@ export function createDictationStore(
   return store;
 }
 
+export function selectIsListening({ listeningMode }: DictationState): boolean {
+  return listeningMode !== null;
+}
+
 /** Whether `problem` lasts until something changes outside the screen. */
 export function isVoiceBlocked(problem: DictationProblem | null): boolean {
   return (

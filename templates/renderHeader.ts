@@ -1,7 +1,12 @@
 import { formatCalendarDate } from '@/domain/calendarDate';
 import type { ClientSnapshot } from '@/domain/client';
 import type { Document } from '@/domain/document';
-import { DOCUMENT_TYPE_LABELS, isPayable, STATUS_LABELS } from '@/domain/documentStatus';
+import {
+  DOCUMENT_TYPE_LABELS,
+  DUE_DATE_LABELS,
+  isPayable,
+  STATUS_LABELS,
+} from '@/domain/documentStatus';
 import { formatMoney } from '@/domain/money';
 import { computeBalanceDue } from '@/domain/totals';
 
@@ -52,7 +57,7 @@ function getHighlight(document: Document, locale: string): { label: string; valu
 export function renderSummary(document: Document, locale: string): Markup {
   const { type, clientSnapshot, issueDate, dueDate } = document;
   const recipientLabel = type === 'invoice' ? 'Bill to' : 'Prepared for';
-  const dueLabel = type === 'invoice' ? 'Due' : 'Valid until';
+  const dueLabel = DUE_DATE_LABELS[type];
   const highlight = getHighlight(document, locale);
   return html`<section class="summary">
     <div class="recipient">

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProLockChip } from '@/components/upgrade/ProLockChip';
 import type { PlanStatus } from '@/domain/plan';
 import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
 
@@ -21,7 +21,7 @@ export function BrandingSettingsRow(): ReactElement {
       icon="color-palette-outline"
       title="Branding and logo"
       subtitle={SUBTITLES[planStatus]}
-      trailing={isLocked && <Chip label="Pro" tone="accent" icon="lock-closed" />}
+      trailing={isLocked && <ProLockChip />}
       onPress={() => router.navigate(isLocked ? '/upgrade?reason=branding' : '/branding')}
     />
   );

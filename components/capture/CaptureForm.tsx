@@ -1,21 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  UnsavedChangesGuard,
-  type UnsavedChangesGuardHandle,
-} from '@/components/navigation/UnsavedChangesGuard';
+import { DOCUMENT_TYPE_OPTIONS } from '@/components/documents/documentTypeOptions';
+import { useGuardedExit } from '@/components/forms/useGuardedExit';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@/domain/documentStatus';
 import type { CaptureDraft } from '@/domain/unsavedDraft';
 import { useCapture } from '@/hooks/capture/useCapture';
+import { selectIsListening } from '@/store/dictationStore';
 
 import { DictationControls } from './DictationControls';
 import { DictationNotice } from './DictationNotice';
@@ -24,8 +23,6 @@ import { JobExamples } from './JobExamples';
 import { JobTextBox } from './JobTextBox';
 import { OnlineSpeechSheet } from './OnlineSpeechSheet';
 import { QuotaNotice } from './QuotaNotice';
-
-const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, label: DOCUMENT_TYPE_LABELS[value] }));
 
 interface CaptureFormProps {
   documentId: string;
@@ -39,12 +36,12 @@ export function CaptureForm({
   startsListening = false,
 }: CaptureFormProps): ReactElement {
   const navigation = useNavigation();
-  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const { guardRef, allowExit } = useGuardedExit();
   const capture = useCapture(documentId, initialDraft);
   const { dictation, hasText, previewDraft } = capture;
   const { type, currency } = previewDraft.input;
   const { setText, startListening, cancelListening } = dictation.getState();
-  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isListening = useStore(dictation, selectIsListening);
   const isBlank = !hasText && !isListening;
 
   useEffect(() => {
@@ -61,7 +58,7 @@ export function CaptureForm({
     mutationFn: capture.writeEditorDraft,
     onSuccess(isWritten) {
       if (!isWritten) return;
-      guardRef.current?.allowExit();
+      allowExit();
       router.replace(`/documents/${documentId}`);
     },
   });
@@ -72,7 +69,7 @@ export function CaptureForm({
       <ScrollBody>
         <SegmentedControl
           label="Document type"
-          options={TYPE_OPTIONS}
+          options={DOCUMENT_TYPE_OPTIONS}
           value={type}
           onChange={capture.selectType}
         />

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import type { DocumentInput } from '@/domain/document';
 import { useDictation } from '@/hooks/capture/useDictation';
 import { useJobDraft } from '@/hooks/capture/useJobDraft';
+import { selectIsListening } from '@/store/dictationStore';
 
 import { DictationControls } from './DictationControls';
 import { DictationNotice } from './DictationNotice';
@@ -32,10 +33,10 @@ export function DictateSheet({
   const dictation = useDictation();
   const { setText, startListening, stopListening } = dictation.getState();
   const text = useStore(dictation, (state) => state.text);
-  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isListening = useStore(dictation, selectIsListening);
   const hasText = text.trim() !== '';
   const target = { baseInput: input, canChangeType: false };
-  const { previewDraft, createFinalDraft } = useJobDraft(text, target, visible);
+  const { previewDraft, createFinalDraft } = useJobDraft(text, target);
 
   useEffect(() => {
     if (!visible) return undefined;

@@ -4,7 +4,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
-import { type DictationState, type DictationStore, isVoiceBlocked } from '@/store/dictationStore';
+import {
+  type DictationState,
+  type DictationStore,
+  isVoiceBlocked,
+  selectIsListening,
+} from '@/store/dictationStore';
 
 import { MicButton } from './MicButton';
 
@@ -38,7 +43,7 @@ export function DictationControls({
 }: DictationControlsProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isListening = useStore(dictation, selectIsListening);
   const hasText = useStore(dictation, (state) => state.text !== '');
   const captionText = useStore(dictation, getCaption);
   const caption = (
@@ -48,11 +53,11 @@ export function DictationControls({
   );
 
   const scaledHeight = height / fontScale;
-  const hasRoom = hasText
+  const fitsLargeButton = hasText
     ? isListening && scaledHeight >= MIN_HEIGHT_WITH_LIVE_DRAFT
     : scaledHeight >= MIN_HEIGHT_WITH_EXAMPLES;
 
-  if (isCompact || isKeyboardVisible || !hasRoom) {
+  if (isCompact || isKeyboardVisible || !fitsLargeButton) {
     return (
       <>
         {isListening && caption}

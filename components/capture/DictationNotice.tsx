@@ -6,7 +6,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useServices } from '@/context/RuntimeContext';
 import type { DictationProblem, DictationStore } from '@/store/dictationStore';
 
-/** Says why listening did not start or ended early, and offers the way forward. */
+/** Says why listening did not start or ended early, with a recovery action. */
 export function DictationNotice({ dictation }: { dictation: DictationStore }): ReactElement | null {
   const { speech } = useServices();
   const { showToast } = useToast();

@@ -5,6 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatShortDate } from '@/domain/calendarDate';
 import { formatDecimal } from '@/domain/decimal';
+import { DUE_DATE_LABELS } from '@/domain/documentStatus';
 import type { JobDraft } from '@/domain/jobDraft';
 import { formatMoney } from '@/domain/money';
 import { useClient } from '@/hooks/useClient';
@@ -12,7 +13,7 @@ import { useToday } from '@/hooks/useClock';
 
 interface DraftChipsProps {
   draft: JobDraft;
-  /** Scrolls sideways in place of wrapping, which would move the lines down. */
+  /** Scrolls horizontally instead of wrapping, which would move the lines down. */
   isSingleRow: boolean;
 }
 
@@ -35,8 +36,7 @@ export function DraftChips({
     chips.push({ icon: 'person-add-outline', label: `${input.newClientName} · New`, tone: 'info' });
   }
   if (job.dueDate) {
-    const prefix = input.type === 'invoice' ? 'Due' : 'Valid until';
-    const label = `${prefix} ${formatShortDate(job.dueDate, locale, today)}`;
+    const label = `${DUE_DATE_LABELS[input.type]} ${formatShortDate(job.dueDate, locale, today)}`;
     chips.push({ icon: 'calendar-outline', label });
   }
   if (job.discount) {

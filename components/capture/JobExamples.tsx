@@ -9,7 +9,7 @@ import { createJobExamples } from '@/domain/jobExamples';
 
 interface JobExamplesProps {
   currency: string;
-  /** Without it, the examples are only there to be read. */
+  /** Without it, the examples are disabled. */
   onSelect?: (example: string) => void;
 }
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { DictationStore } from '@/store/dictationStore';
+import { type DictationStore, selectIsListening } from '@/store/dictationStore';
 
 const PLACEHOLDER = 'What did you do, and what did it cost?';
 /** Shared by the transcript and the input, so that no word moves when one replaces the other. */
@@ -21,7 +21,7 @@ export function JobTextBox({ dictation, error }: JobTextBoxProps): ReactElement 
   const { setText, cancelListening } = dictation.getState();
   const text = useStore(dictation, (state) => state.text);
   const interimIndex = useStore(dictation, (state) => state.text.length - state.interimLength);
-  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isListening = useStore(dictation, selectIsListening);
   const transcriptRef = useRef<ScrollView>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isEditRequested, setIsEditRequested] = useState(false);

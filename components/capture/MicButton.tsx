@@ -4,7 +4,7 @@ import { useReducedMotion, useSharedValue, withTiming } from 'react-native-reani
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
-import { type DictationStore, isVoiceBlocked } from '@/store/dictationStore';
+import { type DictationStore, isVoiceBlocked, selectIsListening } from '@/store/dictationStore';
 
 import { MicRing } from './MicRing';
 
@@ -24,7 +24,7 @@ interface MicButtonProps {
 
 export function MicButton({ dictation, diameter }: MicButtonProps): ReactElement {
   const { startListening, stopListening } = dictation.getState();
-  const isListening = useStore(dictation, (state) => state.listeningMode !== null);
+  const isListening = useStore(dictation, selectIsListening);
   const isBlocked = useStore(dictation, (state) => isVoiceBlocked(state.problem));
   const isMotionReduced = useReducedMotion();
   const level = useSharedValue(0);
@@ -37,10 +37,10 @@ export function MicButton({ dictation, diameter }: MicButtonProps): ReactElement
     );
   }, [dictation, isMotionReduced, level]);
 
-  const restingAppearance = isBlocked ? APPEARANCES.blocked : APPEARANCES.idle;
+  const inactiveAppearance = isBlocked ? APPEARANCES.blocked : APPEARANCES.idle;
   const { icon, iconScale, tone, className } = isListening
     ? APPEARANCES.listening
-    : restingAppearance;
+    : inactiveAppearance;
 
   return (
     <View style={{ width: diameter, height: diameter }}>

@@ -4,6 +4,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Client } from '@/domain/client';
 
+import { getContactDetail } from './getContactDetail';
+
 type RowProps = Pick<ComponentProps<typeof ListRow>, 'onPress' | 'selected' | 'trailing'>;
 
 /** A client with one contact detail, which tells two clients of the same name apart. */
@@ -11,13 +13,11 @@ export function ClientContactRow({
   client,
   ...rowProps
 }: RowProps & { client: Client }): ReactElement {
-  const [street] = client.address.split('\n');
-
   return (
     <ListRow
       leading={<IconTile initialsOf={client.name} />}
       title={client.name}
-      subtitle={street || client.email || client.phone}
+      subtitle={getContactDetail(client)}
       numberOfLines={2}
       {...rowProps}
     />

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { openCapture } from '@/components/capture/openCapture';
 import { DocumentRowMenu } from '@/components/documents/DocumentRowMenu';
+import { DOCUMENT_TYPE_ICONS } from '@/components/documents/documentTypeOptions';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,7 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ClientSummary } from '@/domain/clientList';
 import type { DocumentSummary } from '@/domain/documentList';
-import type { DocumentType } from '@/domain/documentStatus';
 import { useSetClientArchived } from '@/hooks/clients/useClientActions';
 
 import { ClientDocumentList } from './ClientDocumentList';
@@ -22,16 +23,16 @@ export function ClientDetails({ client }: { client: ClientSummary }): ReactEleme
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const [menuDocument, setMenuDocument] = useState<DocumentSummary | null>(null);
 
-  function openCapture(type: DocumentType): void {
-    router.navigate({ pathname: '/capture', params: { type, clientId: id } });
-  }
-
   function toggleArchived(): void {
     setClientArchived({ id, archived: !archived });
   }
 
   const activeClientItems: MenuItem[] = [
-    { label: 'New estimate', icon: 'calculator-outline', onPress: () => openCapture('estimate') },
+    {
+      label: 'New estimate',
+      icon: DOCUMENT_TYPE_ICONS.estimate,
+      onPress: () => openCapture('estimate', id),
+    },
     { label: 'Archive', icon: 'archive-outline', onPress: toggleArchived },
   ];
   const deleteItem: MenuItem = {
@@ -65,7 +66,7 @@ export function ClientDetails({ client }: { client: ClientSummary }): ReactEleme
         {archived ? (
           <Button label="Restore client" icon="arrow-undo-outline" onPress={toggleArchived} />
         ) : (
-          <Button label="New invoice" icon="mic" onPress={() => openCapture('invoice')} />
+          <Button label="New invoice" icon="mic" onPress={() => openCapture('invoice', id)} />
         )}
       </BottomBar>
       <MenuSheet

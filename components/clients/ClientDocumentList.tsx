@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { ConflictCopyBanner } from '@/components/sync/ConflictCopyBanner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { RowList } from '@/components/ui/RowList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useBottomInset } from '@/components/ui/useBottomInset';
 import type { ClientSummary } from '@/domain/clientList';
@@ -24,7 +23,7 @@ interface ClientDocumentListProps {
   onMenuPress: (document: DocumentSummary) => void;
 }
 
-/** The scrolling body of the client page: who the client is, then their documents. */
+/** The scrolling body of the client page: the client's details, then their documents. */
 export function ClientDocumentList({ client, onMenuPress }: ClientDocumentListProps): ReactElement {
   const { items: documents, status, loadNextPage, reload } = useClientDocuments(client.id);
   const today = useToday();
@@ -32,17 +31,13 @@ export function ClientDocumentList({ client, onMenuPress }: ClientDocumentListPr
   const hasDocuments = client.documentCount > 0;
 
   return (
-    <FlashList
+    <RowList
       data={documents}
       keyExtractor={({ id }) => id}
-      renderItem={({ item: document, index }) => (
-        <RowGroupItem isFirst={index === 0} isLast={index === documents.length - 1}>
-          <DocumentRow document={document} today={today} hideClient onMenuPress={onMenuPress} />
-        </RowGroupItem>
+      renderRow={(document) => (
+        <DocumentRow document={document} today={today} hideClient onMenuPress={onMenuPress} />
       )}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
       ListHeaderComponent={
         <View className="gap-3 pb-3 pt-1">

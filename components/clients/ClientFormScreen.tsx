@@ -1,12 +1,9 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  UnsavedChangesGuard,
-  type UnsavedChangesGuardHandle,
-} from '@/components/navigation/UnsavedChangesGuard';
+import { useGuardedExit } from '@/components/forms/useGuardedExit';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -25,11 +22,10 @@ interface ClientFormScreenProps {
 
 export function ClientFormScreen({ title, initialInput }: ClientFormScreenProps): ReactElement {
   const { showToast } = useToast();
-  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const { guardRef, closeScreen } = useGuardedExit();
   const clientForm = useClientForm(initialInput, () => {
     showToast('Client saved');
-    guardRef.current?.allowExit();
-    navigateBack();
+    closeScreen();
   });
   const { form, isSaving, submitForm } = clientForm;
 
@@ -43,7 +39,7 @@ export function ClientFormScreen({ title, initialInput }: ClientFormScreenProps)
         <Button label="Save client" loading={isSaving} onPress={submitForm} />
       </BottomBar>
       <DuplicateClientSheet clientForm={clientForm} />
-      <UnsavedChangesGuard ref={guardRef} isDirty={form.formState.isDirty} />
+      <UnsavedChangesGuard ref={guardRef} isDirty={form.formState.isDirty} onSave={submitForm} />
     </Screen>
   );
 }

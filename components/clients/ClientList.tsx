@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { RowList } from '@/components/ui/RowList';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchField } from '@/components/ui/SearchField';
 import { useBottomInset } from '@/components/ui/useBottomInset';
@@ -68,20 +68,12 @@ export function ClientList({ archived, emptyState, footer }: ClientListProps): R
           {footer}
         </ScrollBody>
       ) : (
-        <FlashList
+        <RowList
           ref={listRef}
           data={clients}
           keyExtractor={({ id }) => id}
-          renderItem={({ item: client, index }) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === clients.length - 1}>
-              <Row client={client} />
-            </RowGroupItem>
-          )}
+          renderRow={(client) => <Row client={client} />}
           onEndReached={loadNextPage}
-          onEndReachedThreshold={1}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
           ListFooterComponent={footer}
         />

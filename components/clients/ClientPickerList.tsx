@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { RowList } from '@/components/ui/RowList';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import type { Client } from '@/domain/client';
@@ -48,13 +47,10 @@ export function ClientPickerList({
         value={searchQuery}
         onChangeText={setSearchQuery}
       />
-      <FlashList
+      <RowList
         data={clients}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <RowGroup className="mb-3">
@@ -76,14 +72,12 @@ export function ClientPickerList({
           </RowGroup>
         }
         ListEmptyComponent={renderEmptyList()}
-        renderItem={({ item: client, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === clients.length - 1}>
-            <ClientContactRow
-              client={client}
-              selected={client.id === selectedClientId}
-              onPress={() => onSelect(client)}
-            />
-          </RowGroupItem>
+        renderRow={(client) => (
+          <ClientContactRow
+            client={client}
+            selected={client.id === selectedClientId}
+            onPress={() => onSelect(client)}
+          />
         )}
       />
     </>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { SheetSlot } from '@/components/forms/SheetSlot';
 import { Sheet } from '@/components/ui/Sheet';
 import { type Client, type ClientInput, createClientInput } from '@/domain/client';
 import { createRecordId } from '@/domain/record';
@@ -24,17 +25,14 @@ export function ClientPickerSheet({
   initialQuery = '',
   onSelect,
 }: ClientPickerSheetProps): ReactElement {
-  // The input outlives `isAdding`, so that the form stays mounted while its sheet slides out.
   const [newClientInput, setNewClientInput] = useState<ClientInput | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
 
   function handleAdd(name: string): void {
     setNewClientInput(createClientInput(createRecordId(), name));
-    setIsAdding(true);
   }
 
   function handleSelect(client: Client | null): void {
-    setIsAdding(false);
+    setNewClientInput(null);
     onSelect(client);
     onClose();
   }
@@ -49,15 +47,16 @@ export function ClientPickerSheet({
           onAdd={handleAdd}
         />
       </Sheet>
-      {newClientInput && (
-        <NewClientSheet
-          key={newClientInput.id}
-          visible={visible && isAdding}
-          initialInput={newClientInput}
-          onSelect={handleSelect}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
+      <SheetSlot subject={newClientInput}>
+        {(initialInput, isAdding) => (
+          <NewClientSheet
+            visible={visible && isAdding}
+            initialInput={initialInput}
+            onSelect={handleSelect}
+            onClose={() => setNewClientInput(null)}
+          />
+        )}
+      </SheetSlot>
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useRegion } from '@/context/RuntimeContext';
 import { type CalendarDate, formatShortDate } from '@/domain/calendarDate';
 import { isConflictCopy } from '@/domain/conflictCopy';
 import type { DocumentSummary } from '@/domain/documentList';
-import { getDisplayStatus, STATUS_LABELS } from '@/domain/documentStatus';
+import { DUE_DATE_LABELS, getDisplayStatus, STATUS_LABELS } from '@/domain/documentStatus';
 import { formatMoney } from '@/domain/money';
 
 import { DocumentStatusChip } from './DocumentStatusChip';
@@ -30,7 +30,7 @@ function formatRowDate(
   today: CalendarDate,
 ): string {
   if (dueDate === null) return `Issued ${formatShortDate(issueDate, locale, today)}`;
-  return `${type === 'invoice' ? 'Due' : 'Valid until'} ${formatShortDate(dueDate, locale, today)}`;
+  return `${DUE_DATE_LABELS[type]} ${formatShortDate(dueDate, locale, today)}`;
 }
 
 /** Opens its document in the editor. */

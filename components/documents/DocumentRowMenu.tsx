@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
 import { useRegion } from '@/context/RuntimeContext';
 import type { DocumentSummary } from '@/domain/documentList';
+import { isPayable } from '@/domain/documentStatus';
 import { formatMoney } from '@/domain/money';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
 
@@ -12,10 +13,6 @@ interface DocumentRowMenuProps {
   /** The menu is open while this is not null. */
   document: DocumentSummary | null;
   onClose: () => void;
-}
-
-function canMarkPaid({ type, status }: DocumentSummary): boolean {
-  return type === 'invoice' && (status === 'draft' || status === 'sent');
 }
 
 function formatSubtitle({ clientName, total, currency }: DocumentSummary, locale: string): string {
@@ -34,7 +31,7 @@ export function DocumentRowMenu({ document, onClose }: DocumentRowMenuProps): Re
       onPress: () => setStatus(target, 'paid'),
     };
     return [
-      ...(canMarkPaid(target) ? [markPaidItem] : []),
+      ...(isPayable(target) ? [markPaidItem] : []),
       { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateDocument(target) },
       {
         label: 'Delete',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getContactDetail } from '@/components/clients/getContactDetail';
 import { Chip } from '@/components/ui/Chip';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -40,7 +41,7 @@ export function ClientRow(): ReactElement {
     );
   }
 
-  const contact = client?.address.split('\n')[0] || client?.email || client?.phone;
+  const contact = client && getContactDetail(client);
 
   return (
     <ListRow

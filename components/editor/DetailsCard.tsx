@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatShortDate } from '@/domain/calendarDate';
-import { DOCUMENT_TYPE_LABELS } from '@/domain/documentStatus';
+import { DOCUMENT_TYPE_LABELS, DUE_DATE_LABELS } from '@/domain/documentStatus';
 import { useEditorState } from '@/hooks/editor/EditorContext';
 import { useDocumentNumber } from '@/hooks/editor/useDocumentNumber';
 import { useToday } from '@/hooks/useClock';
@@ -47,7 +47,7 @@ export function DetailsCard(): ReactElement {
           className="w-[36%] pl-4"
         />
         <DetailCell
-          label={type === 'invoice' ? 'Due' : 'Valid until'}
+          label={DUE_DATE_LABELS[type]}
           value={dueDate ? formatShortDate(dueDate, locale, today) : ''}
           sheetName="dueDate"
           error={dueDate && dueDate < issueDate ? 'Before the issue date' : undefined}

@@ -1,10 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import {
-  UnsavedChangesGuard,
-  type UnsavedChangesGuardHandle,
-} from '@/components/navigation/UnsavedChangesGuard';
+import { useGuardedExit } from '@/components/forms/useGuardedExit';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import type { EditorSource } from '@/domain/unsavedDraft';
 import { EditorCommandsContext, EditorStoreContext } from '@/hooks/editor/EditorContext';
 import { useCreateEditorCommands } from '@/hooks/editor/useCreateEditorCommands';
@@ -17,7 +15,7 @@ interface EditorProviderProps {
   children: ReactNode;
 }
 
-/** Owns the state of one open document, and asks before its unsaved edits are left behind. */
+/** Owns the state of one open document, and asks before its unsaved edits are discarded. */
 export function EditorProvider({ source, children }: EditorProviderProps): ReactElement {
   const [store] = useState(() => createEditorStore(source));
   const initialInput = store.getInitialState().input;
@@ -27,8 +25,8 @@ export function EditorProvider({ source, children }: EditorProviderProps): React
     (state) => state.isDirty && !selectIsBlank(state, initialInput),
   );
   const type = useStore(store, (state) => state.input.type);
-  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
-  const commands = useCreateEditorCommands(store, () => guardRef.current?.allowExit());
+  const { guardRef, allowExit } = useGuardedExit();
+  const commands = useCreateEditorCommands(store, allowExit);
   useEditorRouteParams(store, commands.saveDocument);
 
   // The status, and after a sync anything else, can change while the editor is open.

@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useClock';
 
 import { describeStatus, STATUS_ICONS } from './describeStatus';
 
-/** Where a document stands after draft, with its likely next step. */
+/** Explains any status after draft, with the action that usually follows it. */
 export function StatusCard(): ReactElement | null {
   const today = useToday();
   const { changeStatus, convertToInvoice } = useEditorCommands();

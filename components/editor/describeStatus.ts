@@ -23,25 +23,30 @@ interface StatusDescription {
   icon?: IconName;
 }
 
-function describeSentInvoice(daysLeft: number | null): StatusDescription {
+function describeSentInvoice(daysUntilDue: number | null): StatusDescription {
   const unpaid = { title: 'Not paid yet', tint: 'info' } as const;
-  if (daysLeft === null) return { ...unpaid, detail: 'No due date' };
-  if (daysLeft === 0) return { ...unpaid, detail: 'Due today' };
-  if (daysLeft > 0) return { ...unpaid, detail: `Due in ${formatCount(daysLeft, 'day')}` };
+  if (daysUntilDue === null) return { ...unpaid, detail: 'No due date' };
+  if (daysUntilDue === 0) return { ...unpaid, detail: 'Due today' };
+  if (daysUntilDue > 0) return { ...unpaid, detail: `Due in ${formatCount(daysUntilDue, 'day')}` };
   return {
     ...unpaid,
-    detail: `${formatCount(-daysLeft, 'day')} overdue`,
+    detail: `${formatCount(-daysUntilDue, 'day')} overdue`,
     tint: 'danger',
     icon: 'alarm-outline',
   };
 }
 
-function describeSentEstimate(daysLeft: number | null): StatusDescription {
+function describeSentEstimate(daysUntilDue: number | null): StatusDescription {
   const waiting = { title: 'Waiting for an answer', tint: 'info' } as const;
-  if (daysLeft === null) return { ...waiting, detail: 'No end date' };
-  if (daysLeft === 0) return { ...waiting, detail: 'Expires today' };
-  if (daysLeft > 0) return { ...waiting, detail: `Expires in ${formatCount(daysLeft, 'day')}` };
-  return { ...waiting, detail: `Expired ${formatCount(-daysLeft, 'day')} ago`, tint: 'warning' };
+  if (daysUntilDue === null) return { ...waiting, detail: 'No end date' };
+  if (daysUntilDue === 0) return { ...waiting, detail: 'Expires today' };
+  if (daysUntilDue > 0)
+    return { ...waiting, detail: `Expires in ${formatCount(daysUntilDue, 'day')}` };
+  return {
+    ...waiting,
+    detail: `Expired ${formatCount(-daysUntilDue, 'day')} ago`,
+    tint: 'warning',
+  };
 }
 
 /** Returns null for a draft, which needs no explanation, and for a converted estimate. */
@@ -49,10 +54,12 @@ export function describeStatus(
   { type, status, dueDate }: Document,
   today: CalendarDate,
 ): StatusDescription | null {
-  const daysLeft = dueDate === null ? null : countDaysBetween(today, dueDate);
+  const daysUntilDue = dueDate === null ? null : countDaysBetween(today, dueDate);
   switch (status) {
     case 'sent':
-      return type === 'invoice' ? describeSentInvoice(daysLeft) : describeSentEstimate(daysLeft);
+      return type === 'invoice'
+        ? describeSentInvoice(daysUntilDue)
+        : describeSentEstimate(daysUntilDue);
     case 'paid':
       return { title: 'Paid in full', detail: 'The PDF now works as a receipt', tint: 'success' };
     case 'void':

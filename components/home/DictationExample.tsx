@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
 import { getCurrencyDecimals } from '@/domain/currency';
+import { scaleToInteger } from '@/domain/decimal';
 import { formatMoney, getCurrencySymbol } from '@/domain/money';
 import { useProfile } from '@/hooks/useProfile';
 import { SHADOWS } from '@/theme/shadows';
@@ -19,7 +20,11 @@ export function DictationExample(): ReactElement {
   const symbol = getCurrencySymbol(currency, locale);
 
   function formatPrice(amountMajor: number): string {
-    return formatMoney(amountMajor * 10 ** getCurrencyDecimals(currency), currency, locale);
+    return formatMoney(
+      scaleToInteger(amountMajor, getCurrencyDecimals(currency)),
+      currency,
+      locale,
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { DocumentRow } from '@/components/documents/DocumentRow';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { LIST_BEHAVIOR_PROPS } from '@/components/ui/listBehavior';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useBottomInset } from '@/components/ui/useBottomInset';
@@ -61,17 +62,13 @@ export function DocumentList({
 
   return (
     <FlashList
+      {...LIST_BEHAVIOR_PROPS}
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       onEndReached={documents.loadNextPage}
-      onEndReachedThreshold={1}
-      // Scroll anchoring would hide a new row at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
       ListHeaderComponent={
         <DocumentListHeader

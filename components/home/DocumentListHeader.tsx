@@ -37,7 +37,7 @@ export function DocumentListHeader({
 }: DocumentListHeaderProps): ReactElement {
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  // The cards above the controls give way to filtered results, which must fit above the keyboard.
+  // The cards above the controls are hidden during a search, so that the results fit above the keyboard.
   const isSearching = filter.searchQuery !== '' || (isSearchFocused && isKeyboardVisible);
   const isFiltered = isSearching || filter.selection !== null;
 

@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { openCapture } from '@/components/capture/openCapture';
+import { DOCUMENT_TYPE_ICONS } from '@/components/documents/documentTypeOptions';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 import type { ListFilter } from './listFilter';
-import { openCapture } from './openCapture';
 
-const EMPTY_SEGMENTS = {
-  invoice: {
-    icon: 'receipt-outline',
-    message: 'Say what you did and what it cost, or convert an estimate.',
-  },
-  estimate: {
-    icon: 'calculator-outline',
-    message: 'Quote a job now, and turn it into an invoice when the work is done.',
-  },
-} as const;
+const EMPTY_SEGMENT_MESSAGES = {
+  invoice: 'Say what you did and what it cost, or convert an estimate.',
+  estimate: 'Quote a job now, and turn it into an invoice when the work is done.',
+};
 
 const EMPTY_BALANCE_MESSAGES = {
   unpaid: 'An invoice shows here from when you mark it sent until it’s paid.',
@@ -60,8 +55,9 @@ export function EmptyDocumentList({
 
   return (
     <EmptyState
-      {...EMPTY_SEGMENTS[type]}
+      icon={DOCUMENT_TYPE_ICONS[type]}
       title={`No ${type}s yet`}
+      message={EMPTY_SEGMENT_MESSAGES[type]}
       action={{ label: `New ${type}`, icon: 'mic', onPress: () => openCapture(type) }}
     />
   );

@@ -1,22 +1,22 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { openCapture } from '@/components/capture/openCapture';
+import { DOCUMENT_TYPE_ICONS } from '@/components/documents/documentTypeOptions';
 import { IconButton } from '@/components/ui/IconButton';
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
-
-import { openCapture } from './openCapture';
 
 const MENU_ITEMS: MenuItem[] = [
   {
     label: 'New invoice',
     subtitle: 'Bill for a finished job',
-    icon: 'receipt-outline',
+    icon: DOCUMENT_TYPE_ICONS.invoice,
     onPress: () => openCapture('invoice'),
   },
   {
     label: 'New estimate',
     subtitle: 'Quote a job before you start',
-    icon: 'calculator-outline',
+    icon: DOCUMENT_TYPE_ICONS.estimate,
     onPress: () => openCapture('estimate'),
   },
   {

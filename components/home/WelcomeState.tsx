@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { openCapture } from '@/components/capture/openCapture';
 import { EmptyState } from '@/components/ui/EmptyState';
 
 import { DictationExample } from './DictationExample';
-import { openCapture } from './openCapture';
 
 /** In a shorter window, the example would push both buttons behind the tab bar. */
 const MIN_WINDOW_HEIGHT_FOR_EXAMPLE = 660;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SheetSlot } from '@/components/forms/SheetSlot';
 import type { ButtonAction } from '@/components/ui/Button';
+import { LIST_BEHAVIOR_PROPS } from '@/components/ui/listBehavior';
 import { useBottomInset } from '@/components/ui/useBottomInset';
 import { useToast } from '@/components/ui/useToast';
 import { useServices } from '@/context/RuntimeContext';
@@ -99,13 +100,11 @@ export function LineList({
   return (
     <>
       <FlashList
+        {...LIST_BEHAVIOR_PROPS}
         data={lines}
         keyExtractor={(line) => line.id}
         renderItem={renderLine}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomInset }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 pb-3 pt-1">
             {header}

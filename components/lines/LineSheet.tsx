@@ -18,11 +18,11 @@ import { ReviewNote } from './ReviewNote';
 
 interface LineSheetProps extends SheetVisibilityProps {
   originalLine: LineInput;
-  /** A new line joins the list once it has a description or a price. */
+  /** A new line is added to the list once it has a description or a price. */
   isInList: boolean;
   currency: string;
   onChange: (line: LineInput) => void;
-  /** Takes a new line out of the list again, with no Undo. */
+  /** Removes a new line from the list, with no Undo. */
   onRemove: () => void;
   onDelete: () => void;
 }

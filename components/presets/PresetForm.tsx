@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'lodash/isEqual';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AmountSummary } from '@/components/forms/AmountSummary';
+import { useGuardedExit } from '@/components/forms/useGuardedExit';
 import { LineList } from '@/components/lines/LineList';
-import {
-  UnsavedChangesGuard,
-  type UnsavedChangesGuardHandle,
-} from '@/components/navigation/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import { ConflictCopyBanner } from '@/components/sync/ConflictCopyBanner';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { createLineInput, type LineInput } from '@/domain/lineItem';
@@ -21,6 +18,7 @@ import type { LineListUpdate } from '@/domain/lineList';
 import { type PresetInput, presetNameFormSchema } from '@/domain/preset';
 import { computeSubtotal } from '@/domain/totals';
 import { usePresetActions } from '@/hooks/presets/usePresetActions';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { DeletePresetButton } from './DeletePresetButton';
 import { PresetTextSection } from './PresetTextSection';
@@ -33,7 +31,7 @@ interface PresetFormProps {
 export function PresetForm({ preset, isNew = false }: PresetFormProps): ReactElement {
   const { id, currency } = preset;
   const { savePreset, isPending } = usePresetActions();
-  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
+  const { guardRef, closeScreen } = useGuardedExit();
   const nameForm = useForm({
     resolver: zodResolver(presetNameFormSchema),
     defaultValues: { name: preset.name },
@@ -53,25 +51,19 @@ export function PresetForm({ preset, isNew = false }: PresetFormProps): ReactEle
     setContent((current) => ({ ...current, lines: updateLines(current.lines) }));
   }
 
-  async function submitPreset(): Promise<boolean> {
-    const isNameValid = await nameForm.trigger('name', { shouldFocus: true });
-    return isNameValid && savePreset({ id, currency, ...nameForm.getValues(), ...content });
-  }
-
-  function closeForm(): void {
-    guardRef.current?.allowExit();
-    navigateBack();
-  }
+  const submitPreset = useFormSubmit(nameForm, ({ name }) =>
+    savePreset({ id, currency, name, ...content }),
+  );
 
   async function handleSave(): Promise<void> {
-    if (await submitPreset()) closeForm();
+    if (await submitPreset()) closeScreen();
   }
 
   return (
     <Screen>
       <StackHeader
         title={isNew ? 'New preset' : 'Edit preset'}
-        right={!isNew && <DeletePresetButton preset={preset} onDeleted={closeForm} />}
+        right={!isNew && <DeletePresetButton preset={preset} onDeleted={closeScreen} />}
       />
       <LineList
         lines={content.lines}

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { RowList } from '@/components/ui/RowList';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Preset } from '@/domain/preset';
 import { createPresetSearch } from '@/domain/presetSearch';
@@ -57,22 +56,17 @@ export function PresetList({
   return (
     <>
       <SearchField label="Search presets" value={query} onChangeText={setQuery} />
-      <FlashList
+      <RowList
         data={matches}
         keyExtractor={(preset) => preset.id}
         contentContainerStyle={{ paddingBottom: bottomInset }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item: preset, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-            <PresetRow
-              preset={preset}
-              targetCurrency={targetCurrency}
-              onPress={() => onSelect(preset)}
-            />
-          </RowGroupItem>
+        renderRow={(preset) => (
+          <PresetRow
+            preset={preset}
+            targetCurrency={targetCurrency}
+            onPress={() => onSelect(preset)}
+          />
         )}
         ListEmptyComponent={
           <EmptyState

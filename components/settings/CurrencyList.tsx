@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroupItem } from '@/components/ui/RowGroupItem';
+import { RowList } from '@/components/ui/RowList';
 import { SearchField } from '@/components/ui/SearchField';
 import { useRegion } from '@/context/RuntimeContext';
 import type { Currency } from '@/domain/currency';
@@ -36,13 +36,10 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
   return (
     <>
       <SearchField label="Search by name or code" value={query} onChangeText={handleQueryChange} />
-      <FlashList
+      <RowList
         ref={listRef}
         data={currencies}
         keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="search-outline"
@@ -50,15 +47,13 @@ export function CurrencyList({ selectedCode, onSelect }: CurrencyListProps): Rea
             message="Try its name or its three-letter code, like Euro or EUR."
           />
         }
-        renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === currencies.length - 1}>
-            <ListRow
-              title={item.name}
-              subtitle={formatExample(item, locale)}
-              selected={item.code === selectedCode}
-              onPress={() => onSelect(item.code)}
-            />
-          </RowGroupItem>
+        renderRow={(currency) => (
+          <ListRow
+            title={currency.name}
+            subtitle={formatExample(currency, locale)}
+            selected={currency.code === selectedCode}
+            onPress={() => onSelect(currency.code)}
+          />
         )}
       />
     </>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useDefaultsForm } from '@/hooks/settings/useDefaultsForm';
 
 import { CurrencyField } from './CurrencyField';
 import { FormSection } from './FormSection';
 import { NumberingSection } from './NumberingSection';
 import { PaymentTermsSection } from './PaymentTermsSection';
 import { SettingsForm } from './SettingsForm';
-import { useDefaultsForm } from './useDefaultsForm';
 
 export function DefaultsScreen(): ReactElement {
   const form = useDefaultsForm();

@@ -2,15 +2,16 @@ import { type ReactElement, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { DOCUMENT_TYPE_ICONS } from '@/components/documents/documentTypeOptions';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatDocumentNumber, NUMBERING_FIELDS } from '@/domain/documentNumber';
 import { DOCUMENT_TYPE_LABELS, type DocumentType } from '@/domain/documentStatus';
 import { createDefaultsFieldSchemas } from '@/domain/profileForms';
-import { useIsNumberInUse } from '@/hooks/settings/useIsNumberInUse';
+import type { DefaultsForm } from '@/hooks/settings/useDefaultsForm';
+import { useIsNumberInUse } from '@/hooks/useIsNumberInUse';
 
 import { FormSection } from './FormSection';
-import type { DefaultsForm } from './useDefaultsForm';
 
 interface NumberingSectionProps {
   form: DefaultsForm;
@@ -38,7 +39,7 @@ export function NumberingSection({ form, type }: NumberingSectionProps): ReactEl
 
   return (
     <FormSection
-      icon={type === 'invoice' ? 'receipt-outline' : 'calculator-outline'}
+      icon={DOCUMENT_TYPE_ICONS[type]}
       title={`${DOCUMENT_TYPE_LABELS[type]} numbers`}
       subtitle={example}
     >

@@ -5,10 +5,10 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useRegion } from '@/context/RuntimeContext';
 import { addCalendarDays, formatShortDate } from '@/domain/calendarDate';
 import { createDefaultsFieldSchemas } from '@/domain/profileForms';
+import type { DefaultsForm } from '@/hooks/settings/useDefaultsForm';
 import { useToday } from '@/hooks/useClock';
 
 import { FormSection } from './FormSection';
-import type { DefaultsForm } from './useDefaultsForm';
 
 export function PaymentTermsSection({ form }: { form: DefaultsForm }): ReactElement {
   const { control, setFocus } = form;

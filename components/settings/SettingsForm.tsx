@@ -1,19 +1,16 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
-import {
-  UnsavedChangesGuard,
-  type UnsavedChangesGuardHandle,
-} from '@/components/navigation/UnsavedChangesGuard';
+import { useGuardedExit } from '@/components/forms/useGuardedExit';
+import { UnsavedChangesGuard } from '@/components/navigation/UnsavedChangesGuard';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ProfileChanges } from '@/domain/businessProfile';
 import { useSaveProfileForm } from '@/hooks/settings/useSaveProfileForm';
-import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface SettingsFormProps<Values extends FieldValues, Output> {
   title: string;
@@ -29,23 +26,12 @@ export function SettingsForm<Values extends FieldValues, Output extends ProfileC
   form,
   children,
 }: SettingsFormProps<Values, Output>): ReactElement {
-  const saveProfileForm = useSaveProfileForm(successMessage);
+  const submitForm = useFormSubmit(form, useSaveProfileForm(successMessage));
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const runExclusive = useExclusiveAction();
-  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
-
-  async function submitForm(): Promise<boolean> {
-    let isSaved = false;
-    await form.handleSubmit(async (values) => {
-      isSaved = await saveProfileForm(values);
-    })();
-    return isSaved;
-  }
+  const { guardRef, closeScreen } = useGuardedExit();
 
   async function handleSave(): Promise<void> {
-    if (!(await runExclusive(submitForm))) return;
-    guardRef.current?.allowExit();
-    navigateBack();
+    if (await submitForm()) closeScreen();
   }
 
   return (

@@ -8,11 +8,10 @@ import { formatCalendarDate } from '@/domain/calendarDate';
 import { formatProPeriod } from '@/domain/plan';
 import { formatQuota, FREE_INVOICES_PER_MONTH } from '@/domain/quota';
 import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
+import type { UpgradeReason } from '@/hooks/billing/useUpgradeFlow';
 import { useToday } from '@/hooks/useClock';
 import { useEntitlement, useIsPro } from '@/hooks/useEntitlement';
 import { useQuota } from '@/hooks/useQuota';
-
-import type { UpgradeReason } from './useUpgradeFlow';
 
 function usePlanMessage(reason: UpgradeReason): string {
   const { locale } = useRegion();

@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useUpgradeFlow } from '@/hooks/billing/useUpgradeFlow';
 import { useIsPro } from '@/hooks/useEntitlement';
 
 import { ProBenefits } from './ProBenefits';
 import { UpgradeActions } from './UpgradeActions';
 import { UpgradeHero } from './UpgradeHero';
-import { useUpgradeFlow } from './useUpgradeFlow';
 
 /** In a shorter window, or with larger text, pinned actions would leave no room for the content. */
 const MIN_HEIGHT_FOR_PINNED_ACTIONS = 640;

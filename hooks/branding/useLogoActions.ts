@@ -5,6 +5,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { setProfileLogo } from '@/db/profileLogo';
 import { createLogoFileName } from '@/domain/logo';
+import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 
 interface LogoActions {
   chooseLogo: () => void;
@@ -12,13 +13,14 @@ interface LogoActions {
   isChoosing: boolean;
 }
 
-/** A file is written before the profile refers to it, and deleted only after the profile stops. */
+/** A file is written before the profile refers to it, and deleted after that reference is removed. */
 export function useLogoActions(): LogoActions {
   const { database, services } = useRuntime();
-  const { files, logoPicker, haptics } = services;
+  const { files, logoPicker } = services;
   const { showToast } = useToast();
+  const showSuccess = useSuccessFeedback();
 
-  /** A file left behind is never read again, so a failure here does not change the outcome. */
+  /** An orphaned file is never read again, so a failure here does not change the outcome. */
   async function deleteUnusedFile(fileName: string | null): Promise<void> {
     if (fileName) await files.deleteLogo(fileName).catch(noop);
   }
@@ -46,18 +48,14 @@ export function useLogoActions(): LogoActions {
       const logoBase64 = await logoPicker.pickLogo();
       if (logoBase64 === null) return;
       await saveLogo(logoBase64);
-      haptics.playFeedback('saved');
-      showToast('Logo saved');
+      showSuccess('saved', 'Logo saved');
     },
     onError: () => showToast('Could not use that image, try another', { tone: 'error' }),
   });
 
   const { mutate: removeLogo } = useMutation({
     mutationFn: () => commitLogo(null),
-    onSuccess: () => {
-      haptics.playFeedback('deleted');
-      showToast('Logo removed');
-    },
+    onSuccess: () => showSuccess('deleted', 'Logo removed'),
     onError: () => showToast('Could not remove the logo, try again', { tone: 'error' }),
   });
 

@@ -8,7 +8,7 @@ import type { CaptureDraft, DraftContent } from '@/domain/unsavedDraft';
 import { useToday } from '@/hooks/useClock';
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
 import { useProfile } from '@/hooks/useProfile';
-import type { DictationStore } from '@/store/dictationStore';
+import { type DictationStore, selectIsListening } from '@/store/dictationStore';
 
 import { useDictation } from './useDictation';
 import { useJobDraft } from './useJobDraft';
@@ -66,7 +66,7 @@ export function useCapture(documentId: string, initialDraft: CaptureDraft): Capt
   }
 
   async function writeEditorDraft(): Promise<boolean> {
-    const wasListening = dictation.getState().listeningMode !== null;
+    const wasListening = selectIsListening(dictation.getState());
     const finalText = await stopListening();
     if (wasListening && finalText.trim() === '') return false;
 

@@ -1,11 +1,11 @@
-import { useId, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useRegion } from '@/context/RuntimeContext';
 import { getParserRecords, type ParserRecords } from '@/db/parserRecords';
 import { createJobDraft, type JobDraft, type JobTarget } from '@/domain/jobDraft';
 import { useToday } from '@/hooks/useClock';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseSnapshot';
 
 const NO_RECORDS: ParserRecords = { clients: [], savedLineItems: [] };
 /** Up to this length, parsing is fast enough to run in the same render as the keystroke. */
@@ -29,21 +29,15 @@ function usePreviewText(text: string): string {
   return isLong ? (debouncedText ?? text) : text;
 }
 
-/** Applies `text` to `baseInput`. Saved clients and prices load once, when `enabled` is first true. */
-export function useJobDraft(
-  text: string,
-  { baseInput, canChangeType }: JobTarget,
-  enabled = true,
-): JobDraftState {
+/** Applies `text` to `baseInput`. Saved clients and prices load once, on mount. */
+export function useJobDraft(text: string, { baseInput, canChangeType }: JobTarget): JobDraftState {
   const { currency, issueDate } = baseInput;
   const { locale } = useRegion();
   const today = useToday();
   // A due date cannot precede the issue date.
   const referenceDate = issueDate > today ? issueDate : today;
-  const { data: records, refetch } = useDatabaseQuery(
-    ['parserRecords', currency, useId()],
-    (session) => getParserRecords(session, currency),
-    { enabled, staleTime: 'static' },
+  const { data: records, refetch } = useDatabaseSnapshot(['parserRecords', currency], (session) =>
+    getParserRecords(session, currency),
   );
   const context = useMemo(
     () => ({ referenceDate, locale, currency, ...(records ?? NO_RECORDS) }),

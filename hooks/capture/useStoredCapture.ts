@@ -1,18 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
 
 import { getUnsavedDraft } from '@/db/unsavedDrafts';
 import type { CaptureDraft } from '@/domain/unsavedDraft';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseSnapshot';
 
-/** Reads the draft once. The result is null if it is gone, or has moved on to the editor. */
+/** Reads the draft once. The result is null if it was deleted, or if its `stage` is `editor`. */
 export function useStoredCapture(documentId: string): UseQueryResult<CaptureDraft | null> {
-  return useDatabaseQuery(
-    ['storedCapture', documentId, useId()],
-    async (session) => {
-      const draft = await getUnsavedDraft(session, documentId);
-      return draft?.content.stage === 'capture' ? draft.content : null;
-    },
-    { staleTime: 'static' },
-  );
+  return useDatabaseSnapshot(['storedCapture', documentId], async (session) => {
+    const draft = await getUnsavedDraft(session, documentId);
+    return draft?.content.stage === 'capture' ? draft.content : null;
+  });
 }

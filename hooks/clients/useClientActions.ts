@@ -1,8 +1,8 @@
 import { useToast } from '@/components/ui/useToast';
-import { useServices } from '@/context/RuntimeContext';
 import { deleteClient, setClientArchived } from '@/db/clients';
 import type { Client } from '@/domain/client';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 
 export function useSetClientArchived(): (change: Pick<Client, 'id' | 'archived'>) => void {
   const { showToast } = useToast();
@@ -13,8 +13,8 @@ export function useSetClientArchived(): (change: Pick<Client, 'id' | 'archived'>
 }
 
 export function useDeleteClient(onDeleted: () => void): (id: string) => void {
-  const { haptics } = useServices();
   const { showToast } = useToast();
+  const showSuccess = useSuccessFeedback();
   return useDatabaseMutation(deleteClient, {
     errorMessage: 'Could not delete this client, try again',
     onSuccess: (outcome) => {
@@ -23,8 +23,7 @@ export function useDeleteClient(onDeleted: () => void): (id: string) => void {
         showToast('This client has documents. Archive them instead', { tone: 'error' });
         return;
       }
-      haptics.playFeedback('deleted');
-      showToast('Client deleted');
+      showSuccess('deleted', 'Client deleted');
       onDeleted();
     },
   }).mutate;

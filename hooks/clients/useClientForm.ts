@@ -7,12 +7,13 @@ import { saveClient } from '@/db/clients';
 import { saveUniqueClient } from '@/db/saveUniqueClient';
 import { type Client, type ClientInput, clientInputSchema } from '@/domain/client';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 export interface ClientForm {
   form: UseFormReturn<ClientInput>;
   isSaving: boolean;
-  /** Validates and saves, unless another client has the name. */
-  submitForm: () => Promise<void>;
+  /** Validates and saves, unless another client has the name. Resolves to whether it saved. */
+  submitForm: () => Promise<boolean>;
   /** The client whose name stopped the last submission. */
   existingClient: Client | null;
   saveDuplicate: () => void;
@@ -38,11 +39,16 @@ export function useClientForm(
       outcome === 'saved' ? handleSaved(client) : setExistingClient(client),
   });
   const duplicateSave = useDatabaseMutation(saveClient, { onSuccess: handleSaved });
+  const submitForm = useFormSubmit(form, async (input) => {
+    // The mutation reports a failed transaction in a toast.
+    const result = await uniqueSave.mutateAsync(input).catch(() => null);
+    return result?.outcome === 'saved';
+  });
 
   return {
     form,
     isSaving: uniqueSave.isPending || duplicateSave.isPending,
-    submitForm: form.handleSubmit((input) => uniqueSave.mutate(input)),
+    submitForm,
     existingClient,
     saveDuplicate: () => duplicateSave.mutate(form.getValues()),
     dismissDuplicate: () => setExistingClient(null),

@@ -7,6 +7,7 @@ import type { Document, DocumentInput } from '@/domain/document';
 import { alignDueDateWithTerms, createSeparateInput } from '@/domain/documentEdits';
 import { createConversionInput } from '@/domain/documentInput';
 import type { DocumentStatus } from '@/domain/documentStatus';
+import { checkFulfilled } from '@/hooks/checkFulfilled';
 import { useToday } from '@/hooks/useClock';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
@@ -35,19 +36,14 @@ export function useCreateEditorCommands(store: EditorStore, allowExit: () => voi
   const { showToast } = useToast();
   const documentActions = useDocumentActions();
   const { deleteDraft } = useEditorAutosave(store);
-  const saveThen = useEditorSave(store);
+  const runAfterSave = useEditorSave(store);
   const draftCreation = useDatabaseMutation((session, input: DocumentInput, now) =>
     putUnsavedDraft(session, { documentId: input.id, content: { stage: 'editor', input } }, now),
   );
 
   /** The new editor saves `input`, so that Upgrade opens above it if the quota is used up. */
   async function replaceEditor(input: DocumentInput): Promise<void> {
-    try {
-      await draftCreation.mutateAsync(input);
-    } catch {
-      // The mutation has reported the failure in a toast.
-      return;
-    }
+    if (!(await checkFulfilled(draftCreation.mutateAsync(input)))) return;
     await deleteDraft();
     allowExit();
     router.replace(`/documents/${input.id}?save=1`);
@@ -58,11 +54,12 @@ export function useCreateEditorCommands(store: EditorStore, allowExit: () => voi
   }
 
   return {
-    saveDocument: () => saveThen(({ number }) => showToast(`${number} saved`)),
-    openPreview: () => saveThen(({ id }) => router.navigate(`/documents/${id}/preview`)),
-    changeStatus: (status) => saveThen((document) => documentActions.setStatus(document, status)),
-    convertToInvoice: () => saveThen(convertEstimate),
-    duplicateDocument: () => saveThen(documentActions.duplicateDocument),
+    saveDocument: () => runAfterSave(({ number }) => showToast(`${number} saved`)),
+    openPreview: () => runAfterSave(({ id }) => router.navigate(`/documents/${id}/preview`)),
+    changeStatus: (status) =>
+      runAfterSave((document) => documentActions.setStatus(document, status)),
+    convertToInvoice: () => runAfterSave(convertEstimate),
+    duplicateDocument: () => runAfterSave(documentActions.duplicateDocument),
     saveSeparately: () => replaceEditor(createSeparateInput(store.getState().input)),
     deleteDraft,
     closeEditor: () => {

@@ -1,6 +1,7 @@
-import { getNextDocumentNumber, isNumberInUse } from '@/db/documents/documentNumbers';
+import { getNextDocumentNumber } from '@/db/documents/documentNumbers';
 import { formatDocumentNumber, NUMBERING_FIELDS } from '@/domain/documentNumber';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsNumberInUse } from '@/hooks/useIsNumberInUse';
 import { useProfile } from '@/hooks/useProfile';
 
 import { useEditorState } from './EditorContext';
@@ -25,9 +26,6 @@ export function useDocumentNumber(): DocumentNumber {
     (session) => getNextDocumentNumber(session, type),
     { enabled: number === null },
   );
-  const { data: isInUse = false } = useDatabaseQuery(
-    ['isNumberInUse', id, type, number],
-    async (session) => number !== null && isNumberInUse(session, { type, number }, id),
-  );
+  const isInUse = useIsNumberInUse(type, number, id);
   return { number: number ?? nextNumber, isInUse };
 }

@@ -19,9 +19,9 @@ interface SaveRequest {
 }
 
 /**
- * Returns a function that saves any unsaved edits, awaits `onSaved` and resolves to whether it got
- * that far. A call during another one is ignored. At the quota it opens Upgrade, and tries again,
- * with the same `onSaved`, when the editor regains focus.
+ * Returns a function that saves any unsaved edits, awaits `onSaved` and resolves to whether the
+ * document is saved. A call during another one is ignored. At the quota it opens Upgrade, and
+ * tries again, with the same `onSaved`, when the editor regains focus.
  */
 export function useEditorSave(store: EditorStore): (onSaved: SaveCallback) => Promise<boolean> {
   const navigation = useNavigation();

@@ -1,10 +1,9 @@
-import { useToast } from '@/components/ui/useToast';
-import { useServices } from '@/context/RuntimeContext';
 import { deletePreset, savePreset } from '@/db/presets';
 import type { PresetInput } from '@/domain/preset';
 import { checkFulfilled } from '@/hooks/checkFulfilled';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 
 /** Each action resolves to whether it committed, and reports either outcome in a toast. */
 interface PresetActions {
@@ -14,22 +13,15 @@ interface PresetActions {
 }
 
 export function usePresetActions(): PresetActions {
-  const { haptics } = useServices();
-  const { showToast } = useToast();
+  const showSuccess = useSuccessFeedback();
   const runExclusive = useExclusiveAction();
 
   const saving = useDatabaseMutation(savePreset, {
-    onSuccess: () => {
-      haptics.playFeedback('saved');
-      showToast('Preset saved');
-    },
+    onSuccess: () => showSuccess('saved', 'Preset saved'),
   });
   const deletion = useDatabaseMutation(deletePreset, {
     errorMessage: 'Could not delete, try again',
-    onSuccess: () => {
-      haptics.playFeedback('deleted');
-      showToast('Preset deleted');
-    },
+    onSuccess: () => showSuccess('deleted', 'Preset deleted'),
   });
 
   return {

@@ -1,21 +1,20 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
 import { useRuntime } from '@/context/RuntimeContext';
+import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 import type { SyncedCopyDeletion } from '@/sync/SyncEngine';
 
 export function useDeleteSyncedCopy(
   onDeleted: () => void,
 ): UseMutationResult<SyncedCopyDeletion, Error, void> {
-  const { services, syncEngine } = useRuntime();
-  const { showToast } = useToast();
+  const { syncEngine } = useRuntime();
+  const showSuccess = useSuccessFeedback();
   return useMutation({
     mutationFn: () => syncEngine.deleteSyncedCopy(),
     onSuccess(outcome) {
       if (outcome !== 'deleted') return;
       onDeleted();
-      services.haptics.playFeedback('deleted');
-      showToast('Synced copy deleted. Sync is off');
+      showSuccess('deleted', 'Synced copy deleted. Sync is off');
     },
   });
 }

@@ -4,6 +4,7 @@ import { useToast } from '@/components/ui/useToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { countTranscripts } from '@/db/privacy/transcripts';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 import { eraseTranscripts } from '@/privacy/eraseTranscripts';
 
 export function useTranscriptCount(): number | undefined {
@@ -11,14 +12,12 @@ export function useTranscriptCount(): number | undefined {
 }
 
 export function useEraseTranscripts(): UseMutationResult<void, Error, void> {
-  const { database, services } = useRuntime();
+  const { database } = useRuntime();
   const { showToast } = useToast();
+  const showSuccess = useSuccessFeedback();
   return useMutation({
     mutationFn: () => eraseTranscripts(database),
-    onSuccess() {
-      services.haptics.playFeedback('deleted');
-      showToast('Transcripts erased');
-    },
+    onSuccess: () => showSuccess('deleted', 'Transcripts erased'),
     onError: () => showToast('Could not erase everything, try again', { tone: 'error' }),
   });
 }

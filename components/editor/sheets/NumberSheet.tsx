@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
+import { DOCUMENT_TYPE_OPTIONS } from '@/components/documents/documentTypeOptions';
 import { FieldSheet } from '@/components/forms/FieldSheet';
 import type { SheetVisibilityProps } from '@/components/forms/SheetSlot';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { documentNumberSchema } from '@/domain/document';
 import { changeType } from '@/domain/documentEdits';
-import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@/domain/documentStatus';
+import { DOCUMENT_TYPE_LABELS } from '@/domain/documentStatus';
 import { useEditorActions, useEditorState } from '@/hooks/editor/EditorContext';
 import { useDocumentNumber } from '@/hooks/editor/useDocumentNumber';
-
-const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({
-  value: type,
-  label: DOCUMENT_TYPE_LABELS[type],
-}));
 
 /** Before the first save, an empty field asks for the next number. */
 const optionalNumberSchema = z
@@ -56,7 +52,7 @@ export function NumberSheet(sheetProps: SheetVisibilityProps): ReactElement {
       ) : (
         <SelectField
           label="Type"
-          options={TYPE_OPTIONS}
+          options={DOCUMENT_TYPE_OPTIONS}
           value={type}
           onChange={(nextType) => updateInput((input) => changeType(input, nextType))}
         />

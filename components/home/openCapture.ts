@@ -1,7 +1,0 @@
-import { router } from 'expo-router';
-
-import type { DocumentType } from '@/domain/documentStatus';
-
-export function openCapture(type: DocumentType): void {
-  router.navigate({ pathname: '/capture', params: { type } });
-}

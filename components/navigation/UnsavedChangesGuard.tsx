@@ -1,5 +1,5 @@
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { router, useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove, useRoute } from 'expo-router/react-navigation';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -32,6 +32,7 @@ export function UnsavedChangesGuard({
   ref,
 }: UnsavedChangesGuardProps): ReactElement {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isExitAllowedRef = useRef(false);
 
@@ -41,15 +42,29 @@ export function UnsavedChangesGuard({
     },
   }));
 
+  /** The sheet is hidden while its screen is covered, as by a deep link or a quick action. */
+  function dismissCoveringScreens(): void {
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === routeKey);
+    if (coveringCount > 0) router.dismiss(coveringCount);
+  }
+
   // The router does not block an action a second time, so dispatching it again completes it.
   usePreventRemove(isDirty, ({ data }) => {
-    if (isExitAllowedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isExitAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      dismissCoveringScreens();
+      setBlockedAction(data.action);
+    }
   });
 
   function resumeNavigation(): void {
     // A callback that called `allowExit` has already navigated.
-    if (blockedAction && !isExitAllowedRef.current) navigation.dispatch(blockedAction);
+    if (!blockedAction || isExitAllowedRef.current) return;
+    // A guard on a lower screen can block the action, and then dismisses this screen with its own.
+    isExitAllowedRef.current = true;
+    navigation.dispatch(blockedAction);
   }
 
   async function handleDiscard(): Promise<void> {

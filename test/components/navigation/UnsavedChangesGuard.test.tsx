@@ -12,6 +12,8 @@ async function renderForm(guardProps: Partial<ComponentProps<typeof UnsavedChang
   const context = getMockContext({
     _layout: () => <Stack />,
     index: () => null,
+    linked: () => null,
+    linkedForm: () => <UnsavedChangesGuard isDirty title="Discard the linked form?" />,
     form: () => <UnsavedChangesGuard isDirty {...guardProps} />,
   });
   render(<ExpoRoot context={context} location="/" />);
@@ -27,7 +29,7 @@ function pressButton(name: string) {
 }
 
 function isFormOpen() {
-  return screen.UNSAFE_queryByType(UnsavedChangesGuard) !== null;
+  return screen.UNSAFE_queryAllByType(UnsavedChangesGuard).length > 0;
 }
 
 test('a form with no changes closes without a question', async () => {
@@ -94,4 +96,34 @@ test('allowExit lets a form with changes close without a question', async () => 
   await navigateBack();
 
   expect(isFormOpen()).toBe(false);
+});
+
+describe('going to Home from a screen that covers the form', () => {
+  async function dismissToHomeFrom(coveringRoute: string) {
+    await renderForm();
+    await act(async () => router.push(coveringRoute));
+    await act(async () => router.dismissTo('/'));
+  }
+
+  test('returns to the form and asks', async () => {
+    await dismissToHomeFrom('/linked');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
+  test('reaches Home after Discard', async () => {
+    await dismissToHomeFrom('/linked');
+
+    await pressButton('Discard');
+
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test('asks once for each form with changes', async () => {
+    await dismissToHomeFrom('/linkedForm');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Discard your changes?');
+  });
 });

@@ -38,6 +38,8 @@ export function SheetLayer({ isOpen, onClose, ...contentProps }: SheetLayerProps
             role="button"
             aria-label="Close sheet"
             onPress={() => onClose()}
+            // Without this, VoiceOver taps the center of the backdrop, which the panel can cover.
+            onAccessibilityTap={() => onClose()}
             className="flex-1 bg-scrim/55"
           />
         </Animated.View>

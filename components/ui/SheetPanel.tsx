@@ -5,6 +5,7 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface SheetContentProps {
   title: string;
@@ -36,6 +37,8 @@ export const SheetPanel = memo(
     dragGesture,
     children,
   }: SheetPanelProps): ReactElement {
+    // A screen reader starts on the backdrop, which does not say what opened.
+    useAnnouncement(title);
     const isList = layout === 'list';
 
     return (

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from './announceMessage';
 
 /** Speaks `message` through the screen reader whenever it changes to a non-empty string. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -1,10 +1,9 @@
-import { AccessibilityInfo } from 'react-native';
-
+import { announceMessage } from './announceMessage';
 import { type ToastOptions, useToastStore } from './toastStore';
 
 function showToast(message: string, options: ToastOptions = {}): void {
   useToastStore.setState({ toast: { message, ...options } });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 /** `showToast` is stable. A new toast replaces the current one. */

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { emitSpeech } from '@/test/support/dictation';
+import { hasRequestedFocus } from '@/test/support/hasRequestedFocus';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { navigateTo, relaunchApp, renderApp, setAppState } from '@/test/support/renderApp';
 import { seedDocument } from '@/test/support/testDatabase';
@@ -56,7 +57,7 @@ describe('listening', () => {
 
     await pressButton(/^What did you do/);
 
-    expect(screen.getByLabelText('Job description')).toHaveProp('autoFocus', true);
+    await waitFor(() => expect(hasRequestedFocus('Job description')).toBe(true));
     expect(screen.queryByText('Nothing was heard')).not.toBeOnTheScreen();
   });
 

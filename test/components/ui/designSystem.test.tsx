@@ -15,6 +15,7 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import type { ToastOptions } from '@/components/ui/toastStore';
 import { SHEET_TRANSITION_MS } from '@/components/ui/useSheetMotion';
 import { useToast } from '@/components/ui/useToast';
+import { hasRequestedFocus } from '@/test/support/hasRequestedFocus';
 import { selectOption } from '@/test/support/selectOption';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -27,6 +28,14 @@ function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
+function getLastAnnouncement() {
+  const announce =
+    Platform.OS === 'ios'
+      ? AccessibilityInfo.announceForAccessibilityWithOptions
+      : AccessibilityInfo.announceForAccessibility;
+  return jest.mocked(announce).mock.lastCall?.[0];
+}
+
 function buildSheet(overrides: Partial<SheetProps> = {}) {
   return <Sheet visible title="Edit line" onClose={jest.fn()} {...overrides} />;
 }
@@ -36,7 +45,10 @@ function ToastButton(options: ToastOptions) {
   return <Button label="Show toast" onPress={() => showToast('Line deleted', options)} />;
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
 afterEach(() => jest.useRealTimers());
 
 describe('controls', () => {
@@ -63,6 +75,22 @@ describe('controls', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a quantity above 0');
     expect(screen.queryByText('Up to 3 decimals')).not.toBeOnTheScreen();
+  });
+
+  test('on Android, a TextField with autoFocus waits for its sheet to open', () => {
+    render(<TextField label="Rate" autoFocus />);
+
+    advanceTime(SHEET_TRANSITION_MS);
+
+    expect(hasRequestedFocus('Rate')).toBe(Platform.OS !== 'android');
+  });
+
+  test('a TextField with autoFocus requests focus', () => {
+    render(<TextField label="Rate" autoFocus />);
+
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(hasRequestedFocus('Rate')).toBe(true);
   });
 
   test('Clear search empties a SearchField', () => {
@@ -96,6 +124,21 @@ describe('Sheet', () => {
     pressButton('Close sheet');
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('a VoiceOver double tap on the backdrop asks to close it', () => {
+    const onClose = jest.fn();
+    render(buildSheet({ onClose }));
+
+    fireEvent(screen.getByRole('button', { name: 'Close sheet' }), 'accessibilityTap');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('its title is announced to the screen reader', () => {
+    render(buildSheet());
+
+    expect(getLastAnnouncement()).toBe('Edit line');
   });
 
   test('the back action of the platform asks to close it', () => {
@@ -198,11 +241,10 @@ describe('toasts', () => {
 
   test('a toast is announced to the screen reader', () => {
     render(<ToastButton />, { wrapper: ToastProvider });
-    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
     pressButton('Show toast');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Line deleted');
+    expect(getLastAnnouncement()).toBe('Line deleted');
   });
 
   test('pressing the action runs it and hides the toast', () => {

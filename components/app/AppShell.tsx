@@ -3,7 +3,7 @@ import { hide as hideNativeSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { FONT_ASSETS } from '@/theme/fonts';
@@ -17,7 +17,8 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => hideNativeSplash(), []);
 
   return (
-    <SafeAreaProvider>
+    // Without `initialMetrics`, the provider renders a blank frame after the native splash.
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <StatusBar style="auto" />
         <ToastProvider>{areFontsLoaded || fontError ? children : <SplashScreen />}</ToastProvider>

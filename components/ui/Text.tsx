@@ -24,6 +24,11 @@ const VARIANTS = {
 };
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+/**
+ * iOS fits text by scaling its font, but not a fixed line height. If pixel rounding makes the
+ * frame shorter than that height, no size fits and the text is drawn at 4 points.
+ */
+const FITTED_STYLE: TextStyle = { lineHeight: undefined };
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -46,7 +51,12 @@ export function Text({
     <NativeText
       className={`${VARIANTS[variant].className} ${className}`}
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
-      style={[{ color }, tabular && TABULAR_STYLE, style]}
+      style={[
+        { color },
+        tabular && TABULAR_STYLE,
+        textProps.adjustsFontSizeToFit && FITTED_STYLE,
+        style,
+      ]}
       {...textProps}
     />
   );

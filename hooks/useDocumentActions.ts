@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import type { Href } from 'expo-router';
 
 import { useToast } from '@/components/ui/useToast';
 import { deleteDocument, setDocumentStatus } from '@/db/documents/documentLifecycle';
@@ -15,8 +15,11 @@ export type DocumentReference = Pick<Document, 'id' | 'type' | 'number' | 'statu
 /** Each action resolves to whether it committed, and reports either outcome in a toast. */
 interface DocumentActions {
   setStatus: (document: DocumentReference, status: DocumentStatus) => Promise<boolean>;
-  /** Opens an unsaved copy of the saved document in the editor. */
-  duplicateDocument: (document: DocumentReference) => Promise<boolean>;
+  /** Stores an unsaved copy of the saved document, and passes its editor's route to `openCopy`. */
+  duplicateDocument: (
+    document: DocumentReference,
+    openCopy: (route: Href) => void,
+  ) => Promise<boolean>;
   deleteDocument: (document: DocumentReference) => Promise<boolean>;
   isPending: boolean;
 }
@@ -32,10 +35,7 @@ export function useDocumentActions(): DocumentActions {
   });
   const duplication = useDatabaseMutation<string, DocumentReference>(createDuplicateDraft, {
     errorMessage: 'Could not make a copy, try again',
-    onSuccess: (draftId, { number }) => {
-      router.push(`/documents/${draftId}`);
-      showToast(`Copied from ${number}`);
-    },
+    onSuccess: (_copyId, { number }) => showToast(`Copied from ${number}`),
   });
   const deletion = useDatabaseMutation(
     (session, { id }: DocumentReference, now) => deleteDocument(session, id, now),
@@ -48,7 +48,12 @@ export function useDocumentActions(): DocumentActions {
   return {
     setStatus: (document, status) =>
       checkFulfilled(statusChange.mutateAsync({ ...document, status })),
-    duplicateDocument: (document) => checkFulfilled(duplication.mutateAsync(document)),
+    duplicateDocument: (document, openCopy) =>
+      checkFulfilled(
+        duplication.mutateAsync(document, {
+          onSuccess: (copyId) => openCopy(`/documents/${copyId}`),
+        }),
+      ),
     deleteDocument: (document) => checkFulfilled(deletion.mutateAsync(document)),
     isPending: statusChange.isPending || duplication.isPending || deletion.isPending,
   };

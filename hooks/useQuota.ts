@@ -1,6 +1,6 @@
 import { getQuota } from '@/db/quota';
 import { getMonthKey } from '@/domain/calendarDate';
-import type { QuotaCounter } from '@/domain/quota';
+import { countRemainingInvoices, type QuotaCounter } from '@/domain/quota';
 
 import { useToday } from './useClock';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -14,4 +14,9 @@ export function useQuota(): QuotaCounter | null {
     getQuota(session, monthKey),
   );
   return isPro ? null : data;
+}
+
+export function useIsQuotaExhausted(): boolean {
+  const quota = useQuota();
+  return quota !== null && countRemainingInvoices(quota) === 0;
 }

@@ -52,11 +52,14 @@ export interface EditorActions {
   openSheet: (name: EditorSheetName) => void;
   closeSheet: () => void;
   setOpenLine: (line: LineInput | null) => void;
+  setDictatedInput: (input: DocumentInput | null) => void;
 }
 
 export interface EditorState extends EditorContent, DerivedState {
   openSheetName: EditorSheetName | null;
   openLine: LineInput | null;
+  /** `input` with the text of the Dictate sheet applied, until that text is added or discarded. */
+  dictatedInput: DocumentInput | null;
   actions: EditorActions;
 }
 
@@ -89,6 +92,15 @@ export function selectTitle({ input, savedDocument }: EditorState): string {
   return savedDocument?.number ?? `New ${input.type}`;
 }
 
+/** Returns the content of the unsaved draft, or null if everything is saved. */
+export function selectDraftInput({
+  dictatedInput,
+  input,
+  isDirty,
+}: EditorState): DocumentInput | null {
+  return dictatedInput ?? (isDirty ? input : null);
+}
+
 /** Whether this is a new, empty document in which nothing has been entered. */
 export function selectIsBlank(
   { input, savedDocument }: EditorState,
@@ -107,6 +119,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
     ...deriveState(createContent(source)),
     openSheetName: null,
     openLine: null,
+    dictatedInput: null,
     actions: {
       updateInput: (changes) =>
         set((state) => {
@@ -123,6 +136,7 @@ export function createEditorStore(source: EditorSource): EditorStore {
       openSheet: (openSheetName) => set({ openSheetName }),
       closeSheet: () => set({ openSheetName: null }),
       setOpenLine: (openLine) => set({ openLine }),
+      setDictatedInput: (dictatedInput) => set({ dictatedInput }),
     },
   }));
 }

@@ -14,7 +14,7 @@ import { LogoCard } from './LogoCard';
 
 const LOCKED_MESSAGES = {
   free: 'Put your logo and your color on every invoice and estimate.',
-  lapsed: 'Pro has ended, so PDFs print in plain text. Renew to get your logo and color back.',
+  lapsed: 'Pro has ended, so PDFs print without your logo and color. Renew to get them back.',
 };
 
 export function BrandingScreen(): ReactElement {

@@ -20,6 +20,8 @@ interface DictateSheetProps {
   /** Also called after `onApply`. */
   onClose: () => void;
   input: DocumentInput;
+  /** Receives `input` with the current text applied, or null while there is no usable text. */
+  onPreviewChange: (input: DocumentInput | null) => void;
   onApply: (input: DocumentInput) => void;
 }
 
@@ -28,15 +30,19 @@ export function DictateSheet({
   visible,
   onClose,
   input,
+  onPreviewChange,
   onApply,
 }: DictateSheetProps): ReactElement {
   const dictation = useDictation();
-  const { setText, startListening, stopListening } = dictation.getState();
+  const { setText, startListening, stopListening, cancelListening } = dictation.getState();
   const text = useStore(dictation, (state) => state.text);
   const isListening = useStore(dictation, selectIsListening);
   const hasText = text.trim() !== '';
   const target = { baseInput: input, canChangeType: false };
   const { previewDraft, createFinalDraft } = useJobDraft(text, target);
+  const previewInput = visible && hasText && !previewDraft.limitMessage ? previewDraft.input : null;
+
+  useEffect(() => onPreviewChange(previewInput), [onPreviewChange, previewInput]);
 
   useEffect(() => {
     if (!visible) return undefined;
@@ -60,6 +66,11 @@ export function DictateSheet({
         visible={visible}
         title="Say or type more"
         hasUnappliedText={() => hasText}
+        discardPrompt={{
+          title: 'Discard these words?',
+          message: `They haven’t been added to the ${input.type} yet.`,
+        }}
+        onDismiss={cancelListening}
         onClose={onClose}
         footer={
           <DictationControls dictation={dictation} isCompact>

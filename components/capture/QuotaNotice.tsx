@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { countRemainingInvoices } from '@/domain/quota';
-import { useQuota } from '@/hooks/useQuota';
+import { useIsQuotaExhausted } from '@/hooks/useQuota';
 
 export function QuotaNotice(): ReactElement | null {
-  const quota = useQuota();
-  if (!quota || countRemainingInvoices(quota) > 0) return null;
+  if (!useIsQuotaExhausted()) return null;
 
   return (
     <Banner

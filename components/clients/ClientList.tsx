@@ -39,7 +39,8 @@ export function ClientList({ archived, emptyState, footer }: ClientListProps): R
 
   function renderPlaceholder(): ReactElement | null {
     if (status === 'pending') return <LoadingState label="Loading clients" />;
-    if (status === 'error') return <ErrorState title="Could not load clients" onRetry={reload} />;
+    if (status === 'error')
+      return <ErrorState title="Could not load your clients" onRetry={reload} />;
     if (clientCount === 0) return emptyState;
     if (searchQuery === '') return null;
     return (

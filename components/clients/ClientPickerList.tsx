@@ -31,7 +31,8 @@ export function ClientPickerList({
 
   function renderEmptyList(): ReactElement | null {
     if (status === 'pending') return null;
-    if (status === 'error') return <ErrorState title="Could not load clients" onRetry={reload} />;
+    if (status === 'error')
+      return <ErrorState title="Could not load your clients" onRetry={reload} />;
     return (
       <Text tone="muted" className="p-6 text-center">
         {typedName ? 'No saved client has this name.' : 'Clients you add are kept for next time.'}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { type MenuItem, MenuSheet } from '@/components/ui/MenuSheet';
@@ -32,7 +33,11 @@ export function DocumentRowMenu({ document, onClose }: DocumentRowMenuProps): Re
     };
     return [
       ...(isPayable(target) ? [markPaidItem] : []),
-      { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateDocument(target) },
+      {
+        label: 'Duplicate',
+        icon: 'copy-outline',
+        onPress: () => duplicateDocument(target, router.push),
+      },
       {
         label: 'Delete',
         icon: 'trash-outline',

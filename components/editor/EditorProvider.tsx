@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useGuardedExit } from '@/components/forms/useGuardedExit';
@@ -8,6 +8,7 @@ import { EditorCommandsContext, EditorStoreContext } from '@/hooks/editor/Editor
 import { useCreateEditorCommands } from '@/hooks/editor/useCreateEditorCommands';
 import { useEditorRouteParams } from '@/hooks/editor/useEditorRouteParams';
 import { useDocument } from '@/hooks/useDocument';
+import { useIsQuotaExhausted } from '@/hooks/useQuota';
 import { createEditorStore, selectIsBlank } from '@/store/editorStore';
 
 interface EditorProviderProps {
@@ -25,6 +26,8 @@ export function EditorProvider({ source, children }: EditorProviderProps): React
     (state) => state.isDirty && !selectIsBlank(state, initialInput),
   );
   const type = useStore(store, (state) => state.input.type);
+  const isSaved = useStore(store, (state) => state.savedDocument !== null);
+  const isQuotaExhausted = useIsQuotaExhausted();
   const { guardRef, allowExit } = useGuardedExit();
   const commands = useCreateEditorCommands(store, allowExit);
   useEditorRouteParams(store, commands.saveDocument);
@@ -34,11 +37,23 @@ export function EditorProvider({ source, children }: EditorProviderProps): React
     if (savedDocument) store.getState().actions.setSavedDocument(savedDocument);
   }, [store, savedDocument]);
 
-  const firstSaveWording = {
-    title: `Save this ${type}?`,
-    message: 'It hasn’t been saved yet. If you discard it, its lines and details are gone.',
-    saveLabel: `Save ${type}`,
-  };
+  function getGuardProps(): Partial<ComponentProps<typeof UnsavedChangesGuard>> {
+    if (isSaved) return { onSave: commands.saveDocument };
+    if (type === 'invoice' && isQuotaExhausted) {
+      return {
+        title: 'Keep this invoice for later?',
+        message: 'You have no free invoices left this month. It will wait for you on Home.',
+        saveLabel: 'Keep for later',
+        onSave: commands.keepDraft,
+      };
+    }
+    return {
+      title: `Save this ${type}?`,
+      message: 'It hasn’t been saved yet. If you discard it, its lines and details are gone.',
+      saveLabel: `Save ${type}`,
+      onSave: commands.saveDocument,
+    };
+  }
 
   return (
     <EditorStoreContext value={store}>
@@ -46,9 +61,9 @@ export function EditorProvider({ source, children }: EditorProviderProps): React
       <UnsavedChangesGuard
         ref={guardRef}
         isDirty={hasUnsavedWork}
-        onSave={commands.saveDocument}
+
         onDiscard={commands.deleteDraft}
-        {...(savedDocument === null && firstSaveWording)}
+        {...getGuardProps()}
       />
     </EditorStoreContext>
   );

@@ -14,6 +14,7 @@ import { computeLineAmount } from '@/domain/totals';
 import { useLiveForm } from '@/hooks/useLiveForm';
 
 import { LineFields } from './LineFields';
+import { getDocumentFieldHint } from './reviewHints';
 import { ReviewNote } from './ReviewNote';
 
 interface LineSheetProps extends SheetVisibilityProps {
@@ -79,6 +80,8 @@ export function LineSheet({
   }
 
   const editTitle = originalLine.needsReview ? 'Check this line' : 'Edit line';
+  const isPriceMissing =
+    originalLine.needsReview && originalLine.rateMinor === 0 && !getDocumentFieldHint(originalLine);
 
   return (
     <FormSheet
@@ -109,12 +112,7 @@ export function LineSheet({
       }
     >
       {originalLine.needsReview && <ReviewNote line={originalLine} />}
-      <LineFields
-        form={form}
-        currency={currency}
-        isNew={isNew}
-        isPriceMissing={originalLine.needsReview && originalLine.rateMinor === 0}
-      />
+      <LineFields form={form} currency={currency} isNew={isNew} isPriceMissing={isPriceMissing} />
     </FormSheet>
   );
 }

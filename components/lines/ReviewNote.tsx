@@ -5,8 +5,12 @@ import { Text } from '@/components/ui/Text';
 import type { LineInput } from '@/domain/lineItem';
 import { REVIEW_REASONS } from '@/domain/reviewReason';
 
+import { getDocumentFieldHint } from './reviewHints';
+
 /** Says why a line is marked Check, and quotes the words that it came from. */
 export function ReviewNote({ line }: { line: LineInput }): ReactElement {
+  const hint = getDocumentFieldHint(line);
+
   return (
     <Surface accessible tone="warning" className="gap-0.5 px-4 py-3">
       <Text variant="bodyStrong">
@@ -19,6 +23,7 @@ export function ReviewNote({ line }: { line: LineInput }): ReactElement {
       ) : (
         <Text tone="muted">Fix anything that’s off, then tap Done.</Text>
       )}
+      {hint !== undefined && <Text tone="muted">{hint}</Text>}
     </Surface>
   );
 }

@@ -39,7 +39,7 @@ export function PresetList({
             title="No presets yet"
             message="Keep the lines, terms and notes of a job you do often, then add them to any invoice or estimate in one tap."
             action={{
-              label: 'New preset',
+              label: 'Add a preset',
               icon: 'add',
               onPress: () => router.navigate('/presets/new'),
             }}

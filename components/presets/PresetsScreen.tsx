@@ -19,7 +19,7 @@ export function PresetsScreen(): ReactElement {
         right={
           <IconButton
             icon="add"
-            label="Add preset"
+            label="New preset"
             variant="filled"
             onPress={() => router.navigate('/presets/new')}
           />

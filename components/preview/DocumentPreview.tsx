@@ -17,6 +17,12 @@ import { BusinessNameSheet } from './BusinessNameSheet';
 import { PagePreview } from './PagePreview';
 import { WarningBanner } from './WarningBanner';
 
+/** Pops the preview and its editor. A preview opened by a deep link has no history. */
+function closeDocument(): void {
+  if (router.canDismiss()) router.dismiss(2);
+  else router.replace('/');
+}
+
 export function DocumentPreview({ document }: { document: Document }): ReactElement {
   const job = usePrintJob(document);
   const { activeMethod, exportPdf } = usePdfExport(job);
@@ -60,7 +66,7 @@ export function DocumentPreview({ document }: { document: Document }): ReactElem
             onPress={() => setStatus(document, 'sent')}
           />
         ) : (
-          <Button label="Done" variant="secondary" onPress={() => router.dismissTo('/')} />
+          <Button label="Done" variant="secondary" onPress={closeDocument} />
         )}
       </BottomBar>
       <BusinessNameSheet document={document} />

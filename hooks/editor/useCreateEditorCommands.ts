@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { navigateBack } from '@/components/ui/navigateBack';
 import { useToast } from '@/components/ui/useToast';
@@ -13,11 +13,11 @@ import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useDocumentActions } from '@/hooks/useDocumentActions';
 import type { EditorStore } from '@/store/editorStore';
 
-import { useEditorAutosave } from './useEditorAutosave';
+import { type EditorAutosave, useEditorAutosave } from './useEditorAutosave';
 import { useEditorSave } from './useEditorSave';
 
 /** The first five save unsaved edits before they act, and resolve to false if that fails. */
-export interface EditorCommands {
+export interface EditorCommands extends EditorAutosave {
   saveDocument: () => Promise<boolean>;
   openPreview: () => Promise<boolean>;
   changeStatus: (status: DocumentStatus) => Promise<boolean>;
@@ -25,7 +25,6 @@ export interface EditorCommands {
   duplicateDocument: () => Promise<boolean>;
   /** Moves edits that cannot be saved to this document into a new one. */
   saveSeparately: () => Promise<void>;
-  deleteDraft: () => Promise<void>;
   /** Leaves the editor and drops any unsaved edits, without asking. */
   closeEditor: () => void;
 }
@@ -35,22 +34,27 @@ export function useCreateEditorCommands(store: EditorStore, allowExit: () => voi
   const today = useToday();
   const { showToast } = useToast();
   const documentActions = useDocumentActions();
-  const { deleteDraft } = useEditorAutosave(store);
+  const { keepDraft, deleteDraft } = useEditorAutosave(store);
   const runAfterSave = useEditorSave(store);
   const draftCreation = useDatabaseMutation((session, input: DocumentInput, now) =>
     putUnsavedDraft(session, { documentId: input.id, content: { stage: 'editor', input } }, now),
   );
 
+  /** Editors do not stack, so Back never returns to a document that resembles the current one. */
+  function replaceEditor(route: Href): void {
+    allowExit();
+    router.replace(route);
+  }
+
   /** The new editor saves `input`, so that Upgrade opens above it if the quota is used up. */
-  async function replaceEditor(input: DocumentInput): Promise<void> {
+  async function saveInNewEditor(input: DocumentInput): Promise<void> {
     if (!(await checkFulfilled(draftCreation.mutateAsync(input)))) return;
     await deleteDraft();
-    allowExit();
-    router.replace(`/documents/${input.id}?save=1`);
+    replaceEditor(`/documents/${input.id}?save=1`);
   }
 
   function convertEstimate(estimate: Document): Promise<void> {
-    return replaceEditor(alignDueDateWithTerms(createConversionInput(estimate, today)));
+    return saveInNewEditor(alignDueDateWithTerms(createConversionInput(estimate, today)));
   }
 
   return {
@@ -59,8 +63,10 @@ export function useCreateEditorCommands(store: EditorStore, allowExit: () => voi
     changeStatus: (status) =>
       runAfterSave((document) => documentActions.setStatus(document, status)),
     convertToInvoice: () => runAfterSave(convertEstimate),
-    duplicateDocument: () => runAfterSave(documentActions.duplicateDocument),
-    saveSeparately: () => replaceEditor(createSeparateInput(store.getState().input)),
+    duplicateDocument: () =>
+      runAfterSave((document) => documentActions.duplicateDocument(document, replaceEditor)),
+    saveSeparately: () => saveInNewEditor(createSeparateInput(store.getState().input)),
+    keepDraft,
     deleteDraft,
     closeEditor: () => {
       void deleteDraft();

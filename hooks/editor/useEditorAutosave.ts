@@ -2,21 +2,38 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useDraftAutosave } from '@/hooks/useDraftAutosave';
-import { type EditorState, type EditorStore, selectIsBlank } from '@/store/editorStore';
+import {
+  type EditorState,
+  type EditorStore,
+  selectDraftInput,
+  selectIsBlank,
+} from '@/store/editorStore';
 
-/** Keeps an unsaved draft while `store` is dirty. A blank one is deleted when the editor closes. */
-export function useEditorAutosave(store: EditorStore): { deleteDraft: () => Promise<void> } {
+export interface EditorAutosave {
+  /** Stores the edits as an unsaved draft now, and resolves to whether it committed. */
+  keepDraft: () => Promise<boolean>;
+  deleteDraft: () => Promise<void>;
+}
+
+/** Stores the unsaved work in `store` as a draft. A blank one is deleted when the editor closes. */
+export function useEditorAutosave(store: EditorStore): EditorAutosave {
   const navigation = useNavigation();
   const initialInput = store.getInitialState().input;
   const { scheduleWrite, writeNow } = useDraftAutosave(initialInput.id);
+
+  function keepDraft(): Promise<boolean> {
+    return writeNow({ stage: 'editor', input: store.getState().input });
+  }
 
   async function deleteDraft(): Promise<void> {
     await writeNow(null);
   }
 
-  const handleChange = useEffectEvent(({ input, isDirty }: EditorState, previous: EditorState) => {
-    if (isDirty && input !== previous.input) scheduleWrite({ stage: 'editor', input });
-    if (!isDirty && previous.isDirty) void deleteDraft();
+  const handleChange = useEffectEvent((state: EditorState, previousState: EditorState) => {
+    const input = selectDraftInput(state);
+    if (input === selectDraftInput(previousState)) return;
+    if (input) scheduleWrite({ stage: 'editor', input });
+    else void deleteDraft();
   });
 
   const deleteBlankDraft = useEffectEvent(() => {
@@ -26,5 +43,5 @@ export function useEditorAutosave(store: EditorStore): { deleteDraft: () => Prom
   useEffect(() => navigation.addListener('beforeRemove', () => deleteBlankDraft()), [navigation]);
   useEffect(() => store.subscribe((state, previous) => handleChange(state, previous)), [store]);
 
-  return { deleteDraft };
+  return { keepDraft, deleteDraft };
 }

@@ -34,7 +34,7 @@ export function AmountPaidSheet(sheetProps: SheetVisibilityProps): ReactElement 
         ...NUMBER_FIELD_PROPS,
         label: 'Amount received',
         prefix: getCurrencySymbol(currency, locale),
-        hint: 'A deposit or part payment. It doesn’t change the tax.',
+        hint: 'A deposit or partial payment. It doesn’t change the tax.',
       }}
       summary={
         <AmountSummary

@@ -5,7 +5,9 @@ import { listUnsavedDrafts } from '@/db/unsavedDrafts';
 import { createEditInput } from '@/domain/documentInput';
 import { createRecordId } from '@/domain/record';
 import { NOW } from '@/test/support/builders';
+import { emitSpeech } from '@/test/support/dictation';
 import {
+  exhaustQuota,
   openDraft,
   openEditor,
   readAllDocuments,
@@ -40,6 +42,51 @@ describe('unsaved work', () => {
     await pressButton(/^Resume: /);
 
     expect(await screen.findByLabelText('Notes: Gate code 4411')).toBeOnTheScreen();
+  });
+
+  test('words in the Dictate sheet survive a relaunch', async () => {
+    const app = await renderSavedEditor();
+    await pressButton('Dictate');
+    await emitSpeech(app, 'parts $45');
+    await setAppState('background');
+
+    await relaunchApp(app);
+    await pressButton(/^Resume: /);
+
+    expect(await screen.findByLabelText('Subtotal: $145.00')).toBeOnTheScreen();
+  });
+
+  test('discarded words in the Dictate sheet leave no draft', async () => {
+    const app = await renderSavedEditor();
+    await pressButton('Dictate');
+    await emitSpeech(app, 'parts $45');
+    await setAppState('background');
+
+    await pressButton('Close sheet');
+    await pressButton('Discard');
+
+    expect(await app.database.read(listUnsavedDrafts)).toEqual([]);
+  });
+
+  test('an invoice that the quota blocks can be kept for later', async () => {
+    await renderDraftEditor({}, { seed: exhaustQuota });
+
+    await pressButton('Back');
+    await pressButton('Keep for later');
+
+    expect(await screen.findByRole('button', { name: /^Resume: / })).toBeOnTheScreen();
+  });
+
+  test('leaving a duplicate skips the editor of its original', async () => {
+    await renderSavedEditor();
+    await pressButton('More');
+    await pressButton('Duplicate');
+    await screen.findByRole('heading', { name: 'New invoice' });
+
+    await pressButton('Back');
+    await pressButton('Save invoice');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
   test('leaving asks, and Save changes stores the edits', async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateProfile } from '@/db/businessProfile';
 import { createRecordId } from '@/domain/record';
 import { buildLine, NOW } from '@/test/support/builders';
+import { renderSavedEditor } from '@/test/support/editor';
 import { fillField, pressButton } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 import { readDocument, seedDocument } from '@/test/support/testDatabase';
@@ -69,6 +70,14 @@ test('Mark sent changes the status', async () => {
   await pressButton('Mark sent');
   await screen.findByRole('button', { name: 'Done' });
   expect((await readDocument(database, DOCUMENT_ID)).status).toBe('sent');
+});
+
+test('Done returns to the screen that opened the document', async () => {
+  await renderSavedEditor({ status: 'sent' }, { route: '/clients' });
+  await pressButton('Preview PDF');
+  await pressButton('Not now');
+  await pressButton('Done');
+  expect(await screen.findByRole('heading', { name: 'Clients' })).toBeOnTheScreen();
 });
 
 test('a render failure shows an error and shares nothing', async () => {

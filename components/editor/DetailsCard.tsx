@@ -29,7 +29,7 @@ export function DetailsCard(): ReactElement {
           label="Type"
           value={DOCUMENT_TYPE_LABELS[type]}
           sheetName="number"
-          className="w-[36%] pl-4"
+          className="min-w-[36%] pl-4 pr-2"
         />
         <DetailCell
           label="Number"

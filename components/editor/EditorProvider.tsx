@@ -42,7 +42,8 @@ export function EditorProvider({ source, children }: EditorProviderProps): React
     if (type === 'invoice' && isQuotaExhausted) {
       return {
         title: 'Keep this invoice for later?',
-        message: 'You have no free invoices left this month. It will wait for you on Home.',
+        message:
+          'No free invoices left this month. This one will wait on Home until you can save it.',
         saveLabel: 'Keep for later',
         onSave: commands.keepDraft,
       };

@@ -6,17 +6,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { countRemainingInvoices, formatQuota } from '@/domain/quota';
-import { useIsPro } from '@/hooks/useEntitlement';
+import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
 import { useQuota } from '@/hooks/useQuota';
 
 /** The last line of the balance card. */
 export function PlanLine(): ReactElement {
-  const isPro = useIsPro();
+  const planStatus = usePlanStatus();
   const quota = useQuota();
 
   return (
     <View className="mx-4 min-h-11 flex-row items-center gap-1.5 border-t border-hero-border">
-      {isPro && (
+      {planStatus === 'pro' && (
         <>
           <Icon name="star" size={14} tone="accent" />
           <Text variant="caption" tone="on-hero" className="flex-1 py-2">
@@ -33,7 +33,7 @@ export function PlanLine(): ReactElement {
             {formatQuota(quota)}
           </Text>
           <TextButton
-            label="Go Pro"
+            label={planStatus === 'lapsed' ? 'Renew Pro' : 'Go Pro'}
             size="small"
             tone="accent"
             onPress={() => router.navigate('/upgrade')}

@@ -1,7 +1,7 @@
 import union from 'lodash/union';
 import { memo, type ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SelectField } from '@/components/ui/SelectField';
@@ -24,6 +24,9 @@ const KIND_OPTIONS = LINE_KINDS.map((kind) => ({
 /** The description starts as tall as a single-line field and grows with its text. */
 const DESCRIPTION_STYLE = { minHeight: 44 };
 
+/** Above this font scale, Rate needs a row of its own. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
 interface LineFieldsProps {
   form: UseFormReturn<LineFormValues, unknown, LineContent>;
   currency: string;
@@ -39,6 +42,7 @@ export const LineFields = memo(function LineFields({
   isPriceMissing,
 }: LineFieldsProps): ReactElement {
   const { locale } = useRegion();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <>
@@ -103,7 +107,7 @@ export const LineFields = memo(function LineFields({
           // The selection is asynchronous, so in an empty field it could catch the first digits.
           selectTextOnFocus={!isNew && !isPriceMissing}
           autoFocus={isPriceMissing}
-          className="grow basis-[120px]"
+          className={fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 'w-full' : 'grow basis-[120px]'}
         />
       </View>
       <Controller

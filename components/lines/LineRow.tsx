@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useIsAmountStacked } from '@/components/ui/useIsAmountStacked';
 import { useRegion } from '@/context/RuntimeContext';
 import type { LineContent } from '@/domain/lineItem';
 import { formatLinePricing, getLineTitle } from '@/domain/lineText';
@@ -25,6 +26,7 @@ export function LineRow({ line, currency, onPress }: LineRowProps): ReactElement
   const { locale } = useRegion();
   const title = getLineTitle(line);
   const amount = formatMoney(computeLineAmount(line), currency, locale);
+  const isAmountStacked = useIsAmountStacked(amount);
   const pricing = formatLinePricing(line, currency, locale) + (line.taxable ? '' : ' · No tax');
   // A row that opens no sheet is the only view of its description, so it is not truncated.
   const rowProps = { title, onPress, numberOfLines: onPress && MAX_TEXT_LINES };
@@ -55,7 +57,7 @@ export function LineRow({ line, currency, onPress }: LineRowProps): ReactElement
       subtitle={details.join('\n')}
       trailing={
         <View className="items-end gap-1">
-          {hasPrice && (
+          {hasPrice && !isAmountStacked && (
             <Text variant="bodyStrong" tabular>
               {amount}
             </Text>

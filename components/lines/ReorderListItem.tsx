@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { announceMessage } from '@/components/ui/announceMessage';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { MenuSheet } from '@/components/ui/MenuSheet';
@@ -33,7 +34,7 @@ export function ReorderListItem({
 
   function handleMove(targetIndex: number): void {
     onMove(targetIndex);
-    AccessibilityInfo.announceForAccessibility(`Now line ${targetIndex + 1} of ${lineCount}`);
+    announceMessage(`Now line ${targetIndex + 1} of ${lineCount}`);
   }
 
   return (

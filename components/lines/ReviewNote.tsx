@@ -7,9 +7,11 @@ import { REVIEW_REASONS } from '@/domain/reviewReason';
 
 import { getDocumentFieldHint } from './reviewHints';
 
+const DEFAULT_HINT = 'Fix anything that’s off, then tap Done.';
+
 /** Says why a line is marked Check, and quotes the words that it came from. */
 export function ReviewNote({ line }: { line: LineInput }): ReactElement {
-  const hint = getDocumentFieldHint(line);
+  const hint = getDocumentFieldHint(line) ?? (line.sourceText ? null : DEFAULT_HINT);
 
   return (
     <Surface accessible tone="warning" className="gap-0.5 px-4 py-3">
@@ -20,10 +22,8 @@ export function ReviewNote({ line }: { line: LineInput }): ReactElement {
         <Text tone="muted">
           You said <Text>“{line.sourceText}”</Text>
         </Text>
-      ) : (
-        <Text tone="muted">Fix anything that’s off, then tap Done.</Text>
-      )}
-      {hint !== undefined && <Text tone="muted">{hint}</Text>}
+      ) : null}
+      {hint !== null && <Text tone="muted">{hint}</Text>}
     </Surface>
   );
 }

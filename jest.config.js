@@ -4,6 +4,9 @@ const MODULE_ALIASES = {
   '^chrono-node/en$': require.resolve('chrono-node/en'),
 };
 
+// A global lookup is slow in Jest's sandbox, and Drizzle and React make thousands in each test.
+const FREQUENT_GLOBALS = ['Array', 'Object'];
+
 const ESM_ONLY_PACKAGES = ['jose', 'node-pg-migrate'];
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@?react-native',
@@ -23,6 +26,7 @@ function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    sandboxInjectedGlobals: FREQUENT_GLOBALS,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
     moduleNameMapper: {
@@ -44,8 +48,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      // A global lookup is slow in Jest's sandbox, and Drizzle makes thousands for each query.
-      sandboxInjectedGlobals: ['Array', 'Object'],
+      sandboxInjectedGlobals: FREQUENT_GLOBALS,
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       moduleNameMapper: MODULE_ALIASES,
       transform: {

@@ -1,9 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
-
-import { FakeAds } from '@/dev/FakeAds';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -43,22 +40,14 @@ jest.mock('@/context/runtime', () => {
   const actual = jest.requireActual('@/context/runtime');
   return { ...actual, startRuntime: jest.fn(actual.startRuntime) };
 });
-// A sync run can start or end between two steps of a test.
-jest.mock('@/sync/createSyncEngine', () => ({
-  createSyncEngine(dependencies) {
-    const engine = jest.requireActual('@/sync/createSyncEngine').createSyncEngine(dependencies);
-    const { subscribe } = engine.activity;
-    engine.activity.subscribe = (listener) =>
-      subscribe(() => require('@testing-library/react-native').act(listener));
-    return engine;
-  },
-}));
 
 configure({ asyncUtilTimeout: 10_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
-// An ad loads on a timer, which can fire between two steps of a test.
-const { onLoaded } = FakeAds.prototype;
-FakeAds.prototype.onLoaded = function (listener) {
-  return onLoaded.call(this, () => act(listener));
-};
+// React records a stack for each element in development, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;
+
+// The app runs on real timers and real I/O, so it also renders between the steps of a test. Tests
+// wait for those updates with `findBy` and `waitFor`; React must not expect them inside `act`.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -12,6 +12,10 @@ export function formatDecimal(value: number, locale: string): string {
   return getDecimalFormatter(locale).format(value);
 }
 
+export function formatPercent(percent: number, locale: string): string {
+  return `${formatDecimal(percent, locale)}%`;
+}
+
 export function getDecimalSeparator(locale: string): '.' | ',' {
   return formatDecimal(0.5, locale).includes(',') ? ',' : '.';
 }

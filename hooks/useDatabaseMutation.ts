@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import type { Session } from '@/db/session';
 
@@ -19,7 +19,6 @@ export function useDatabaseMutation<Result, Variables = void>(
   }: MutationOptions<Result, Variables> = {},
 ): UseMutationResult<Result, Error, Variables> {
   const { database } = useRuntime();
-  const { showToast } = useToast();
   return useMutation({
     mutationFn: (variables) =>
       database.write((session) => operation(session, variables, new Date())),

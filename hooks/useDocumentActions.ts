@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { deleteDocument, setDocumentStatus } from '@/db/documents/documentLifecycle';
 import { createDuplicateDraft } from '@/db/documents/duplicateDraft';
 import type { Document } from '@/domain/document';
@@ -25,7 +25,6 @@ interface DocumentActions {
 }
 
 export function useDocumentActions(): DocumentActions {
-  const { showToast } = useToast();
   const showSuccess = useSuccessFeedback();
 
   const statusChange = useDatabaseMutation<void, DocumentReference>(setDocumentStatus, {

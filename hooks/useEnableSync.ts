@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 
 export function useEnableSync(): () => void {
   const { syncEngine } = useRuntime();
-  const { showToast } = useToast();
   return useMutation({
     mutationFn: () => syncEngine.enableSync(),
     onSuccess: () => showToast('Sync is on'),

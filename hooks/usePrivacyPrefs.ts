@@ -1,13 +1,12 @@
 import { useStore } from 'zustand';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import type { PrivacyState } from '@/store/privacyStore';
 
 /** When `updatePrefs` returns false, the change has been reverted and a toast says so. */
 export function usePrivacyPrefs(): Pick<PrivacyState, 'prefs' | 'updatePrefs'> {
   const { privacyStore } = useRuntime();
-  const { showToast } = useToast();
   return {
     prefs: useStore(privacyStore, (state) => state.prefs),
     async updatePrefs(changes) {

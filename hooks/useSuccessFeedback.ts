@@ -1,10 +1,9 @@
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 
 /** Returns a function that confirms a save or a deletion with its haptic and `message` in a toast. */
 export function useSuccessFeedback(): (event: 'saved' | 'deleted', message: string) => void {
   const { haptics } = useServices();
-  const { showToast } = useToast();
   return (event, message) => {
     haptics.playFeedback(event);
     showToast(message);

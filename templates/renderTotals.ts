@@ -1,4 +1,4 @@
-import { formatDecimal } from '@/domain/decimal';
+import { formatPercent } from '@/domain/decimal';
 import type { Document } from '@/domain/document';
 import { isPayable } from '@/domain/documentStatus';
 import { formatMoney } from '@/domain/money';
@@ -22,13 +22,13 @@ export function renderTotals(document: Document, locale: string): Markup {
   if (discountTotal > 0) {
     const label =
       discountType === 'percent'
-        ? `Discount (${formatDecimal(discountValue, locale)}%)`
+        ? `Discount (${formatPercent(discountValue, locale)})`
         : 'Discount';
     rows.push(renderRow(label, `−${formatAmount(discountTotal)}`));
   }
   if (taxRate > 0) {
     rows.push(
-      renderRow(`Tax (${formatDecimal(taxRate, locale)}%)`, formatAmount(document.taxTotal)),
+      renderRow(`Tax (${formatPercent(taxRate, locale)})`, formatAmount(document.taxTotal)),
     );
   }
   rows.push(renderRow('Total', formatAmount(document.total), 'final-row'));

@@ -2,14 +2,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 import type { DictationProblem, DictationStore } from '@/store/dictationStore';
 
 /** Says why listening did not start or ended early, with a recovery action. */
 export function DictationNotice({ dictation }: { dictation: DictationStore }): ReactElement | null {
   const { speech } = useServices();
-  const { showToast } = useToast();
   const { startListening, setIsAskingConsent } = dictation.getState();
   const problem = useStore(dictation, (state) => state.problem);
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useRegion } from '@/context/RuntimeContext';
 import { formatShortDate } from '@/domain/calendarDate';
-import { formatDecimal } from '@/domain/decimal';
+import { formatPercent } from '@/domain/decimal';
 import { DUE_DATE_LABELS } from '@/domain/documentStatus';
 import type { JobDraft } from '@/domain/jobDraft';
 import { formatMoney } from '@/domain/money';
@@ -27,7 +27,6 @@ export function DraftChips({
   const client = useClient(input.clientId).data;
   const formatAmount = (amountMinor: number): string =>
     formatMoney(amountMinor, input.currency, locale);
-  const formatPercent = (percent: number): string => `${formatDecimal(percent, locale)}%`;
 
   const chips: ComponentProps<typeof Chip>[] = [];
   if (client) {
@@ -40,11 +39,12 @@ export function DraftChips({
     chips.push({ icon: 'calendar-outline', label });
   }
   if (job.discount) {
-    const formatDiscount = job.discount.type === 'percent' ? formatPercent : formatAmount;
-    chips.push({ icon: 'pricetag-outline', label: `${formatDiscount(job.discount.value)} off` });
+    const { type, value } = job.discount;
+    const discountText = type === 'percent' ? formatPercent(value, locale) : formatAmount(value);
+    chips.push({ icon: 'pricetag-outline', label: `${discountText} off` });
   }
   if (job.taxRate !== undefined) {
-    const label = job.taxRate > 0 ? `${formatPercent(job.taxRate)} tax` : 'No tax';
+    const label = job.taxRate > 0 ? `${formatPercent(job.taxRate, locale)} tax` : 'No tax';
     chips.push({ icon: 'receipt-outline', label });
   }
   if (job.amountPaidMinor) {

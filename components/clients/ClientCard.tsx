@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatBalanceLabel } from '@/components/home/listFilter';
 import { Chip } from '@/components/ui/Chip';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useRegion } from '@/context/RuntimeContext';
 import type { ClientSummary } from '@/domain/clientList';
+import type { BalanceFilter } from '@/domain/documentList';
 import { formatMoney } from '@/domain/money';
 
 export function ClientCard({ client }: { client: ClientSummary }): ReactElement {
@@ -14,10 +16,11 @@ export function ClientCard({ client }: { client: ClientSummary }): ReactElement 
   const { name, archived, balances } = client;
 
   function renderAmount(
-    label: 'Unpaid' | 'Overdue',
+    balance: BalanceFilter,
     amountMinor: number,
     currency: string,
   ): ReactElement {
+    const label = formatBalanceLabel({ balance, currency }, balances.length);
     const amount = formatMoney(amountMinor, currency, locale);
     return (
       <View
@@ -26,9 +29,12 @@ export function ClientCard({ client }: { client: ClientSummary }): ReactElement 
         className="min-w-[49%] max-w-full grow pr-2"
       >
         <Text variant="caption" tone="on-hero-muted">
-          {balances.length > 1 ? `${label} in ${currency}` : label}
+          {label}
         </Text>
-        <Text variant="amount" tone={label === 'Overdue' && amountMinor > 0 ? 'accent' : 'on-hero'}>
+        <Text
+          variant="amount"
+          tone={balance === 'overdue' && amountMinor > 0 ? 'accent' : 'on-hero'}
+        >
           {amount}
         </Text>
       </View>
@@ -56,8 +62,8 @@ export function ClientCard({ client }: { client: ClientSummary }): ReactElement 
           key={currency}
           className="flex-row flex-wrap gap-y-2 border-t border-hero-border pt-3"
         >
-          {renderAmount('Unpaid', unpaidMinor, currency)}
-          {renderAmount('Overdue', overdueMinor, currency)}
+          {renderAmount('unpaid', unpaidMinor, currency)}
+          {renderAmount('overdue', overdueMinor, currency)}
         </View>
       ))}
     </HeroCard>

@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 import type { Client } from '@/domain/client';
 import { createEmailUrl, createMapUrl, createPhoneUrl } from '@/domain/contactUrls';
@@ -19,7 +19,6 @@ interface ContactLink {
 
 export function ClientContactDetails({ client }: { client: Client }): ReactElement {
   const { osName } = useServices().device;
-  const { showToast } = useToast();
   const { id, phone, email, address, notes } = client;
   const links: ContactLink[] = [
     { text: phone, icon: 'call-outline', actionLabel: 'Call', url: createPhoneUrl(phone) },

@@ -6,8 +6,8 @@ import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { showToast } from '@/components/ui/showToast';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useToast } from '@/components/ui/useToast';
 import type { ClientInput } from '@/domain/client';
 import { useClientForm } from '@/hooks/clients/useClientForm';
 
@@ -21,7 +21,6 @@ interface ClientFormScreenProps {
 }
 
 export function ClientFormScreen({ title, initialInput }: ClientFormScreenProps): ReactElement {
-  const { showToast } = useToast();
   const { guardRef, closeScreen } = useGuardedExit();
   const clientForm = useClientForm(initialInput, () => {
     showToast('Client saved');

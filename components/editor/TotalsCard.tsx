@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRegion } from '@/context/RuntimeContext';
-import { formatDecimal } from '@/domain/decimal';
+import { formatPercent } from '@/domain/decimal';
 import { formatMoney } from '@/domain/money';
 import { computeBalanceDue } from '@/domain/totals';
 import { useEditorState } from '@/hooks/editor/EditorContext';
@@ -25,7 +25,7 @@ export function TotalsCard(): ReactElement {
   }
 
   function formatPercentLabel(name: string, percent: number): string {
-    return percent > 0 ? `${name} (${formatDecimal(percent, locale)}%)` : name;
+    return percent > 0 ? `${name} (${formatPercent(percent, locale)})` : name;
   }
 
   return (

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { SheetSlot } from '@/components/forms/SheetSlot';
 import type { ButtonAction } from '@/components/ui/Button';
 import { LIST_BEHAVIOR_PROPS } from '@/components/ui/listBehavior';
+import { showToast } from '@/components/ui/showToast';
 import { useBottomInset } from '@/components/ui/useBottomInset';
-import { useToast } from '@/components/ui/useToast';
 import { useServices } from '@/context/RuntimeContext';
 import { MAX_LINE_COUNT } from '@/domain/limits';
 import { createLineInput, type LineInput, TOO_MANY_LINES_MESSAGE } from '@/domain/lineItem';
@@ -48,7 +48,6 @@ export function LineList({
   footer,
 }: LineListProps): ReactElement {
   const { haptics } = useServices();
-  const { showToast } = useToast();
   const bottomInset = useBottomInset();
   const [isReorderRequested, setIsReorderRequested] = useState(false);
   const canReorder = !isReadOnly && lines.length > 1;

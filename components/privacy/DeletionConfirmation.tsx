@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 
 /** Confirms, once and on Home, that this launch finished a deletion. */
 export function DeletionConfirmation(): null {
   const { privacyStore, services } = useRuntime();
-  const { showToast } = useToast();
 
   useEffect(() => {
     if (!privacyStore.getState().hasUnconfirmedDeletion) return;
@@ -16,7 +15,7 @@ export function DeletionConfirmation(): null {
     router.dismissTo('/');
     services.haptics.playFeedback('deleted');
     showToast('All your data was deleted from this phone');
-  }, [privacyStore, services, showToast]);
+  }, [privacyStore, services]);
 
   return null;
 }

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useRegion } from '@/context/RuntimeContext';
 import type { BusinessProfile } from '@/domain/businessProfile';
-import { formatDecimal } from '@/domain/decimal';
+import { formatPercent } from '@/domain/decimal';
 import { formatNetTerms } from '@/domain/paymentTerms';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -14,7 +14,7 @@ function formatDefaultsSummary(
   { currency, defaultTaxRate, defaultDueDays }: BusinessProfile,
   locale: string,
 ): string {
-  const taxText = defaultTaxRate > 0 ? `${formatDecimal(defaultTaxRate, locale)}% tax` : 'No tax';
+  const taxText = defaultTaxRate > 0 ? `${formatPercent(defaultTaxRate, locale)} tax` : 'No tax';
   return [currency, taxText, formatNetTerms(defaultDueDays)].join(' · ');
 }
 

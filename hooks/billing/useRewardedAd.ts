@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { addBonusRun } from '@/db/quota';
 import { useRecordChannelUse } from '@/hooks/useRecordChannelUse';
@@ -19,7 +19,6 @@ interface RewardedAd {
 export function useRewardedAd(onReward?: () => void): RewardedAd {
   const { database, services } = useRuntime();
   const { ads } = services;
-  const { showToast } = useToast();
   const recordChannelUse = useRecordChannelUse();
   const subscribe = useCallback((listener: () => void) => ads.onLoaded(listener), [ads]);
   const isLoaded = useSyncExternalStore(subscribe, () => ads.isLoaded());

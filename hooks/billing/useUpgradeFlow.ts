@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { z } from 'zod';
 
 import { navigateBack } from '@/components/ui/navigateBack';
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useIsPro } from '@/hooks/useEntitlement';
 
 const reasonSchema = z.enum(['quota', 'branding', 'sync']).nullable().catch(null);
@@ -22,7 +22,6 @@ export function useUpgradeFlow(): { reason: UpgradeReason; finishUpgrade: () => 
   const reason = reasonSchema.parse(useLocalSearchParams().reason);
   const isPro = useIsPro();
   const isFocused = useIsFocused();
-  const { showToast } = useToast();
   const wasProRef = useRef(isPro);
 
   useEffect(() => {
@@ -32,7 +31,7 @@ export function useUpgradeFlow(): { reason: UpgradeReason; finishUpgrade: () => 
       if (reason) resumeTask(reason);
     }
     wasProRef.current = isPro;
-  }, [isFocused, isPro, reason, showToast]);
+  }, [isFocused, isPro, reason]);
 
   return { reason, finishUpgrade: () => resumeTask(reason) };
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import noop from 'lodash/noop';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { setProfileLogo } from '@/db/profileLogo';
 import { createLogoFileName } from '@/domain/logo';
@@ -17,7 +17,6 @@ interface LogoActions {
 export function useLogoActions(): LogoActions {
   const { database, services } = useRuntime();
   const { files, logoPicker } = services;
-  const { showToast } = useToast();
   const showSuccess = useSuccessFeedback();
 
   /** An orphaned file is never read again, so a failure here does not change the outcome. */

@@ -1,11 +1,10 @@
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { deleteClient, setClientArchived } from '@/db/clients';
 import type { Client } from '@/domain/client';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useSuccessFeedback } from '@/hooks/useSuccessFeedback';
 
 export function useSetClientArchived(): (change: Pick<Client, 'id' | 'archived'>) => void {
-  const { showToast } = useToast();
   return useDatabaseMutation(setClientArchived, {
     onSuccess: (_result, { archived }) =>
       showToast(archived ? 'Client archived' : 'Client restored'),
@@ -13,7 +12,6 @@ export function useSetClientArchived(): (change: Pick<Client, 'id' | 'archived'>
 }
 
 export function useDeleteClient(onDeleted: () => void): (id: string) => void {
-  const { showToast } = useToast();
   const showSuccess = useSuccessFeedback();
   return useDatabaseMutation(deleteClient, {
     errorMessage: 'Could not delete this client, try again',

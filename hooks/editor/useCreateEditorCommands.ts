@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 
 import { navigateBack } from '@/components/ui/navigateBack';
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { putUnsavedDraft } from '@/db/unsavedDrafts';
 import type { Document, DocumentInput } from '@/domain/document';
 import { alignDueDateWithTerms, createSeparateInput } from '@/domain/documentEdits';
@@ -32,7 +32,6 @@ export interface EditorCommands extends EditorAutosave {
 /** Called once for each editor. `allowExit` disables its unsaved changes guard. */
 export function useCreateEditorCommands(store: EditorStore, allowExit: () => void): EditorCommands {
   const today = useToday();
-  const { showToast } = useToast();
   const documentActions = useDocumentActions();
   const { keepDraft, deleteDraft } = useEditorAutosave(store);
   const runAfterSave = useEditorSave(store);

@@ -1,7 +1,7 @@
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 import { saveDocument, type SaveRejection } from '@/db/documents/saveDocument';
 import type { Document } from '@/domain/document';
@@ -26,7 +26,6 @@ interface SaveRequest {
 export function useEditorSave(store: EditorStore): (onSaved: SaveCallback) => Promise<boolean> {
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { showToast } = useToast();
   const { mutateAsync } = useDatabaseMutation(saveDocument);
   const { openSheet, setOpenLine, setSavedDocument } = store.getInitialState().actions;
   const runExclusive = useExclusiveAction();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import type { PrintJob } from '@/services/pdf/PdfService';
@@ -19,7 +19,6 @@ interface PdfExport {
 /** Sharing never marks a document sent: the system does not say whether the user canceled. */
 export function usePdfExport(job: PrintJob | null): PdfExport {
   const { pdf, sharing } = useServices();
-  const { showToast } = useToast();
   const runExclusive = useExclusiveAction();
   const [activeMethod, setActiveMethod] = useState<ExportMethod | null>(null);
 

@@ -1,13 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { writeCsvExport, writeJsonExport } from '@/privacy/exportData';
 
 /** Shows no success message, because the share sheet does not say whether the file was sent. */
 export function useDataExport(): UseMutationResult<void, Error, 'json' | 'csv'> {
   const { database, region, services } = useRuntime();
-  const { showToast } = useToast();
   return useMutation({
     async mutationFn(format) {
       const context = { database, files: services.files };

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import type { ImportResult } from '@/domain/export/importResult';
 import { importPickedFile } from '@/privacy/importData';
@@ -9,7 +9,6 @@ import { importPickedFile } from '@/privacy/importData';
 export function useDataImport(): UseMutationResult<ImportResult | null, Error, void> {
   const { database, services } = useRuntime();
   const { files, haptics } = services;
-  const { showToast } = useToast();
   return useMutation({
     async mutationFn() {
       const pickedFile = await files.pickFile();

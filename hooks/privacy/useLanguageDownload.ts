@@ -1,13 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useServices } from '@/context/RuntimeContext';
 import { useSpeechCapability } from '@/hooks/useSpeechCapability';
 
 export function useLanguageDownload(): UseMutationResult<void, Error, void> {
   const { speech } = useServices();
   const { refetch: refetchCapability } = useSpeechCapability();
-  const { showToast } = useToast();
   return useMutation({
     async mutationFn() {
       const outcome = await speech.downloadLanguage();

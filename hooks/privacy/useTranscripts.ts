@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { countTranscripts } from '@/db/privacy/transcripts';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -13,7 +13,6 @@ export function useTranscriptCount(): number | undefined {
 
 export function useEraseTranscripts(): UseMutationResult<void, Error, void> {
   const { database } = useRuntime();
-  const { showToast } = useToast();
   const showSuccess = useSuccessFeedback();
   return useMutation({
     mutationFn: () => eraseTranscripts(database),

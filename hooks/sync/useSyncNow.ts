@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/context/RuntimeContext';
 import { getSyncProgress } from '@/db/outbox/syncProgress';
 import type { SyncProgress } from '@/domain/sync/syncStatus';
@@ -17,7 +17,6 @@ function getFailureMessage(progress: SyncProgress, startedAt: string): string | 
 /** A run can end in the state in which it began, so a toast reports its outcome. */
 export function useSyncNow(): () => void {
   const { database, syncEngine } = useRuntime();
-  const { showToast } = useToast();
   return useMutation({
     async mutationFn() {
       const startedAt = new Date().toISOString();

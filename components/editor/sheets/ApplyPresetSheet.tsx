@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { SheetVisibilityProps } from '@/components/forms/SheetSlot';
 import { PresetList } from '@/components/presets/PresetList';
 import { Sheet } from '@/components/ui/Sheet';
-import { useToast } from '@/components/ui/useToast';
+import { showToast } from '@/components/ui/showToast';
 import { applyPreset } from '@/domain/applyPreset';
 import { MAX_LINE_COUNT } from '@/domain/limits';
 import { TOO_MANY_LINES_MESSAGE } from '@/domain/lineItem';
@@ -13,7 +13,6 @@ import { useProfile } from '@/hooks/useProfile';
 
 export function ApplyPresetSheet({ visible, onClose }: SheetVisibilityProps): ReactElement {
   const { defaultTerms } = useProfile();
-  const { showToast } = useToast();
   const { updateInput } = useEditorActions();
   const currency = useEditorState((state) => state.input.currency);
   const lineCount = useEditorState((state) => state.input.lines.length);

@@ -8,13 +8,13 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/showToast';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import type { ToastOptions } from '@/components/ui/toastStore';
 import { SHEET_TRANSITION_MS } from '@/components/ui/useSheetMotion';
-import { useToast } from '@/components/ui/useToast';
 import { hasRequestedFocus } from '@/test/support/hasRequestedFocus';
 import { selectOption } from '@/test/support/selectOption';
 
@@ -41,7 +41,6 @@ function buildSheet(overrides: Partial<SheetProps> = {}) {
 }
 
 function ToastButton(options: ToastOptions) {
-  const { showToast } = useToast();
   return <Button label="Show toast" onPress={() => showToast('Line deleted', options)} />;
 }
 

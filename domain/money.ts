@@ -16,7 +16,7 @@ const getMoneyFormatter = memoize(
 );
 
 /** For display only: arithmetic stays in integer minor units. */
-export function convertToMajorUnits(amountMinor: number, currency: string): number {
+function convertToMajorUnits(amountMinor: number, currency: string): number {
   return amountMinor / 10 ** getCurrencyDecimals(currency);
 }
 

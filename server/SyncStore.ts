@@ -9,7 +9,7 @@ export interface RecordHeader {
   byteCount: number;
 }
 
-export interface RecordWrite extends Omit<RecordHeader, 'byteCount'> {
+interface RecordWrite extends Omit<RecordHeader, 'byteCount'> {
   mutationId: string;
   /** The `SyncRecord` as JSON, in which NUL and lone surrogates are escaped. */
   content: string;

@@ -51,12 +51,11 @@ export async function reconcileLogo(
 ): Promise<void> {
   const { database, files } = context;
   const { id, logoUri, logoRemoteKey } = await database.read(getProfile);
-  if (logoRemoteKey === null) {
+  if (logoRemoteKey === null && serverLogoKey !== null) {
     // Pushing a profile with no key deletes the server's logo.
-    if (serverLogoKey !== null)
-      await database.write((session) => enqueueMutations(session, 'profile', [id]));
-    return;
+    await database.write((session) => enqueueMutations(session, 'profile', [id]));
   }
+  if (logoRemoteKey === null) return;
 
   const logoBase64 = logoUri === null ? null : await files.readLogo(logoUri);
   const isOnServer = serverLogoKey === logoRemoteKey;

@@ -6,7 +6,7 @@ export const MAX_BATCH_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 /**
  * A batch of one record may exceed `MAX_BATCH_BYTES`. JSON writes a control character as 6 bytes,
- * which makes the largest valid document 6.9 MB.
+ * which makes the largest valid document 6.5 MB.
  */
 export const MAX_SINGLE_ITEM_BYTES = 8 * BYTES_PER_MEGABYTE;
 

@@ -23,7 +23,7 @@ export type RunQuery = <Row extends QueryResultRow>(
   parameters?: unknown[],
 ) => Promise<Row[]>;
 
-export interface ConnectionPool {
+interface ConnectionPool {
   runQuery: RunQuery;
   runTransaction<Result>(operation: (runQuery: RunQuery) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -19,7 +19,7 @@ export const TEST_SERVER_CONFIG = {
 };
 
 /** What the network does in place of a normal exchange. An object is a response from a proxy. */
-export type Fault =
+type Fault =
   'dropRequest' | 'loseResponse' | { status: number; contentType?: string; body?: string };
 
 /** Runs before the server sees a request. `route` is, for example, `POST /sync/push`. */

@@ -5,7 +5,7 @@ import { type Runtime, startRuntime, stopRuntime } from '@/context/runtime';
 import type { ActiveRuntime } from '@/context/RuntimeContext';
 import type { Services } from '@/services/Services';
 
-export type RuntimeState =
+type RuntimeState =
   | { status: 'starting' }
   | { status: 'failed'; error: unknown; retry: () => void }
   | { status: 'running'; runtime: ActiveRuntime };

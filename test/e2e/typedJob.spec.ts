@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { typeJob } from './support/interactions';
 import { printPdf } from './support/printPdf';
-
-async function typeJob(page, jobText) {
-  await page.getByRole('button', { name: 'New Invoice' }).click();
-  await page.getByLabel('Job description').fill(jobText);
-  await page.getByRole('button', { name: 'Make draft' }).click();
-}
 
 test('typed text becomes a PDF whose totals match the editor', async ({ page, app, browser }) => {
   await app.launch();

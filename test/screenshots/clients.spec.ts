@@ -2,16 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { LONG_CLIENTS } from '@/dev/sampleData/longData';
 import { CLIENTS, DOCUMENTS, TYPICAL_DATA } from '@/dev/sampleData/typicalData';
+import { clickButtons } from '@/test/e2e/support/interactions';
 
 import { captureStates, SMALL_PHONE_WITH_LONG_DATA } from './captureStates';
 
 const data = TYPICAL_DATA;
 const CAFE_ROUTE = `/clients/${CLIENTS.cafe.id}`;
 const EDITOR_ROUTE = `/documents/${DOCUMENTS.draftInvoice.id}`;
-
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function startAddingClient(page: Page, name: string) {
   await clickButtons(page, /^Client: /);

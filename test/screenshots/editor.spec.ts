@@ -5,10 +5,10 @@ import { createSampleLine, type SampleData } from '@/dev/sampleData/SampleData';
 import { CLIENTS, DOCUMENTS, TYPICAL_DATA } from '@/dev/sampleData/typicalData';
 import { addCalendarDays, getCalendarDate } from '@/domain/calendarDate';
 import type { DocumentInput } from '@/domain/document';
+import { clickButtons } from '@/test/e2e/support/interactions';
 import { buildDocumentInput } from '@/test/support/builders';
 
 import { captureStates, type ScreenState, SMALL_PHONE_WITH_LONG_DATA } from './captureStates';
-import { clickButtons } from './clickButtons';
 
 const TODAY = getCalendarDate(new Date());
 const LINES = [

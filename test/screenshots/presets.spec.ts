@@ -1,7 +1,7 @@
 import { PRESETS, TYPICAL_DATA } from '@/dev/sampleData/typicalData';
+import { clickButtons } from '@/test/e2e/support/interactions';
 
 import { captureStates, SMALL_PHONE_WITH_LONG_DATA } from './captureStates';
-import { clickButtons } from './clickButtons';
 
 const LIST = { data: TYPICAL_DATA, route: '/presets' };
 const FORM = { data: TYPICAL_DATA, route: `/presets/${PRESETS.waterHeater.id}` };

@@ -3,9 +3,9 @@ import type { Page, Route } from '@playwright/test';
 import { CLIENTS, DOCUMENTS, TYPICAL_DATA } from '@/dev/sampleData/typicalData';
 import { formatConflictLabel } from '@/domain/conflictCopy';
 import { createRecordId } from '@/domain/record';
+import { clickButtons } from '@/test/e2e/support/interactions';
 
 import { captureStates, type ScreenState } from './captureStates';
-import { clickButtons } from './clickButtons';
 
 const PRO = { data: TYPICAL_DATA, plan: 'pro', route: '/sync' } as const;
 const FIRST_SYNC_TIMEOUT_MS = 60_000;

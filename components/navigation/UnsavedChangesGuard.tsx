@@ -1,6 +1,14 @@
 import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove, useRoute } from 'expo-router/react-navigation';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
@@ -66,6 +74,12 @@ export function UnsavedChangesGuard({
     isExitAllowedRef.current = true;
     navigation.dispatch(blockedAction);
   }
+
+  // A save that was in progress when the action was blocked leaves nothing to ask about.
+  const handleChangesSaved = useEffectEvent(resumeNavigation);
+  useEffect(() => {
+    if (!isDirty) handleChangesSaved();
+  }, [isDirty]);
 
   async function handleDiscard(): Promise<void> {
     setBlockedAction(null);

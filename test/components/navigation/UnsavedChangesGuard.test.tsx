@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router, Stack } from 'expo-router';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { type ComponentProps, createRef } from 'react';
+import { create } from 'zustand';
 
 import {
   UnsavedChangesGuard,
@@ -9,15 +10,18 @@ import {
 } from '@/components/navigation/UnsavedChangesGuard';
 
 async function renderForm(guardProps: Partial<ComponentProps<typeof UnsavedChangesGuard>> = {}) {
+  const useIsDirty = create<boolean>(() => true);
+  const Form = () => <UnsavedChangesGuard isDirty={useIsDirty()} {...guardProps} />;
   const context = getMockContext({
     _layout: () => <Stack />,
     index: () => null,
     linked: () => null,
     linkedForm: () => <UnsavedChangesGuard isDirty title="Discard the linked form?" />,
-    form: () => <UnsavedChangesGuard isDirty {...guardProps} />,
+    form: Form,
   });
   render(<ExpoRoot context={context} location="/" />);
   await act(async () => router.push('/form'));
+  return { finishSave: () => act(async () => useIsDirty.setState(false)) };
 }
 
 function navigateBack() {
@@ -86,6 +90,15 @@ test('a failed save leaves the form open', async () => {
   await pressButton('Save changes');
 
   expect(isFormOpen()).toBe(true);
+});
+
+test('a save that finishes while it asks closes the form', async () => {
+  const { finishSave } = await renderForm();
+  await navigateBack();
+
+  await finishSave();
+
+  expect(isFormOpen()).toBe(false);
 });
 
 test('allowExit lets a form with changes close without a question', async () => {

@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             className="min-h-11 flex-1 px-0.5 py-1 active:opacity-70"
           >
             <View
-              className={`min-h-9 justify-center rounded-[10px] p-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+              className={`grow justify-center rounded-[10px] p-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
               style={isSelected ? SHADOWS.raised : undefined}
             >
               <Text

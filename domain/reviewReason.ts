@@ -14,6 +14,7 @@ export const REVIEW_REASONS = {
   overLimit: 'Too big for one line',
   totalMismatch: 'The lines don’t add up to this',
   chargeOrCredit: 'Add this, or take it off?',
+  overlappingPrice: 'Already covered by another price?',
   unclearDiscount: 'Not sure about this discount',
   unclearTax: 'Not sure about this tax',
   unclearPayment: 'Not sure what was already paid',

@@ -11,10 +11,11 @@ export interface Amount {
 
 export interface PriceTerms {
   /**
-   * `rate` multiplies a quantity and `total` covers it. `free` ("no charge"), `pending` ("price
-   * TBD") and `repeated` ("same rate") have the value 0. Undefined when the text does not say.
+   * `rate` multiplies a quantity, `total` is divided by it, and `flat` leaves it in the
+   * description. `free` ("no charge"), `pending` ("price TBD") and `repeated` ("same rate") have
+   * the value 0. Undefined when the text does not say.
    */
-  basis?: 'rate' | 'total' | 'free' | 'pending' | 'repeated';
+  basis?: 'rate' | 'total' | 'flat' | 'free' | 'pending' | 'repeated';
   unit?: LineUnit;
   crewBasis?: 'person' | 'crew';
 }
@@ -52,8 +53,9 @@ export interface Statement {
 export type Meaning =
   | { type: 'word' }
   | { type: 'break' }
-  // A number that belongs to the description: a size, model, address or date.
-  | { type: 'descriptor' }
+  // A number that belongs to the description: a size, model, address or date. One that may
+  // instead be an amount has an `ambiguity`.
+  | ({ type: 'descriptor' } & Pick<Amount, 'ambiguity'>)
   // Says what a price covers: "parts and labor".
   | { type: 'qualifier' }
   // A condition of payment. Its amount is for the notes and is not billed.

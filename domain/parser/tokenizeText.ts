@@ -23,6 +23,7 @@ import { QUALIFIER_PHRASES } from './vocabulary/prices';
 import { UNITS } from './vocabulary/units';
 
 const LIST_MARKER = /^[ \t]*(?:\d{1,3}[.)](?= )|[-*•–·>])/gm;
+const INLINE_LIST_MARKER = / \d\d?\)(?= )/g;
 const NUMERAL = /(?:\B\.)?\d+(?:[.,:/]\d+)*/;
 const LETTERS = /[\p{L}\p{M}]+(?:['’]\p{L}+)*/u;
 const LEXEME = new RegExp(`${NUMERAL.source}|${LETTERS.source}|\\.+|\\n|\\S`, 'gu');
@@ -124,10 +125,16 @@ function removeHesitations(tokens: Tokens): Token[] {
   });
 }
 
+function removeListMarkers(text: string): string {
+  // After an opening parenthesis, "2)" may be the end of "(qty 2)".
+  const lines = text.includes('(') ? text : text.replace(INLINE_LIST_MARKER, '\n');
+  return lines.replace(LIST_MARKER, '');
+}
+
 /** Splits `text` into words and breaks. Numerals and symbols are words at this stage. */
 export function tokenizeText(text: string): Token[] {
   const isUpperCase = text === text.toUpperCase();
-  const lexemes = splitLexemes((isUpperCase ? text.toLowerCase() : text).replace(LIST_MARKER, ''));
+  const lexemes = splitLexemes(removeListMarkers(isUpperCase ? text.toLowerCase() : text));
   const words = mergeSpans(
     lexemes,
     (tokens, index) =>

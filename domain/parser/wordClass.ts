@@ -83,6 +83,12 @@ export function isWorkVerb(key: string): boolean {
   return form ? form !== 'gerund' : /..[^e]ed$/.test(key) && !INTRODUCTORY_WORDS.has(key);
 }
 
+/** A verb after a noun is itself a noun, unless it is in the past: "dryer repair", "steam cleaned". */
+export function endsWithVerb(tokens: Tokens): boolean {
+  const verb = getVerb(tokens.at(-1)?.key ?? '');
+  return verb !== undefined && (verb.form === 'past' || !isContent(tokens.at(-2)));
+}
+
 export function isPlural(key: string): boolean {
   return key.endsWith('s') && /..[^sui]s$/.test(key) && !FUNCTION_WORDS.has(key);
 }

@@ -1,15 +1,21 @@
+import { matchPhrase } from '@/domain/parser/phrase';
 import {
   type Amount,
   canBePrice,
   getKey,
   isAmount,
+  isBoundary,
+  skipKey,
   skipWhile,
   type Token,
   type TokenOf,
   type Tokens,
 } from '@/domain/parser/token';
+import { CONNECTIVES } from '@/domain/parser/vocabulary/grammar';
+import { NOTE_CUES } from '@/domain/parser/vocabulary/notes';
 import { RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
 import {
+  endsWithVerb,
   getNounClass,
   getNounPhrase,
   getVerb,
@@ -40,6 +46,38 @@ export function isLikelyCount({ value }: Amount): boolean {
   return Number.isInteger(value) && value <= MAX_LIKELY_COUNT;
 }
 
+export function isYear(token: Token | undefined): boolean {
+  return token?.type === 'number' && /^(19[5-9]|20[0-4])\d$/.test(token.text);
+}
+
+/** A round number such as 2000 is more likely a price. */
+export function isLikelyYear(token: Token | undefined): boolean {
+  return isYear(token) && !/[05]0$/.test(token?.text ?? '');
+}
+
+/** True for a noun that names an item by itself: "parts", "labor", "permit". */
+export function isItemNoun(key: string): boolean {
+  const nounClass = getNounClass(key);
+  return nounClass === 'generic' || nounClass === 'labor' || nounClass === 'fee';
+}
+
+/** True if `total` is `count` times `rate`, to the nearest whole amount. */
+export function isProduct(total: Amount, count: Amount, rate: Amount): boolean {
+  return Math.abs(total.value - count.value * rate.value) < 1;
+}
+
+/** Returns the price at `index` or after a comma there, unless it is a total or has its own item. */
+export function findAdjacentPrice(
+  tokens: Tokens,
+  index: number,
+): TokenOf<'number' | 'price'> | undefined {
+  const priceIndex = skipKey(tokens, index, ',');
+  const [price, next] = [tokens[priceIndex], tokens[priceIndex + 1]];
+  if (!canBePrice(price) || (price.type === 'price' && price.basis === 'total')) return undefined;
+  const endsItem = isBoundary(next) || CONNECTIVES.has(next?.key ?? '');
+  return endsItem ? price : undefined;
+}
+
 /** Returns the last amount of `output` if it is a rate that has no quantity before it. */
 export function findUncountedRate(output: Tokens): TokenOf<'price'> | undefined {
   const [rate, previous] = output
@@ -61,10 +99,9 @@ function describeBefore(output: Tokens): NumberContext['before'] {
   if (followsUncountedRate(output)) return 'uncountedRate';
   const previous = output.at(-1);
   if (previous?.type === 'quantity' || previous?.type === 'descriptor') return 'noun';
+  if (previous?.key === '-' && isContent(output.at(-2))) return 'noun';
   if (previous?.type !== 'word' || isFiller(previous)) return 'opening';
-  // A verb after a noun is itself a noun: "dryer repair".
-  const verb = getVerb(previous.key);
-  return verb && (verb.form === 'past' || !isContent(output.at(-2))) ? 'verb' : 'noun';
+  return endsWithVerb(output) ? 'verb' : 'noun';
 }
 
 function isCountable({ type, key, text }: Token): boolean {
@@ -72,11 +109,15 @@ function isCountable({ type, key, text }: Token): boolean {
   return isPlural(key) && getNounClass(key) !== 'generic';
 }
 
-function describeAfter(tokens: Tokens, start: number): NumberContext['after'] {
-  const key = getKey(tokens, tokens[start]?.text === ')' ? start + 1 : start);
+function describeAfter(tokens: Tokens, index: number): NumberContext['after'] {
+  // A count can be in parentheses: "(2) filters".
+  const isParenthesized = tokens[index - 2]?.text === '(' && tokens[index]?.text === ')';
+  const start = isParenthesized ? index + 1 : index;
+  const key = getKey(tokens, start);
   if (RATE_SIGNS.has(key) || key === 'of') return 'link';
   const nouns = getNounPhrase(tokens, start);
-  if (nouns.length === 0 || (getVerb(key)?.form === 'base' && isWorkVerb(key))) return 'closing';
+  const isVerb = getVerb(key)?.form === 'base' && isWorkVerb(key);
+  if (nouns.length === 0 || isVerb || matchPhrase(NOTE_CUES, tokens, start)) return 'closing';
   return nouns.some(isCountable) ? 'plural' : 'singular';
 }
 

@@ -16,19 +16,21 @@ import {
   CONTAINERS,
   CREW_NOUNS,
   CREW_PHRASES,
+  DISTANCE_UNITS,
+  MINUTES_PER_HOUR,
   PER_ITEM_SUFFIXES,
   ROUND_TRIP_SUFFIXES,
   SINGULAR_UNITS,
+  SIZE_ADJECTIVES,
   TIME_UNITS,
   UNITS,
 } from '@/domain/parser/vocabulary/units';
-import { getNounClass, getNounPhrase, getSingular } from '@/domain/parser/wordClass';
+import { getNounClass, getNounPhrase, getSingular, isContent } from '@/domain/parser/wordClass';
 
 import { isLikelyCount } from './numberContext';
 import { readFraction } from './readFraction';
 import type { Reading } from './readNumber';
 
-const MINUTES_PER_HOUR = 60;
 const PLURAL_UNIT = /s$|^feet$/;
 
 /** Reads the "for" of "for hours", if the unit agrees with it in number. */
@@ -52,12 +54,26 @@ function readUnspokenOne(tokens: Tokens, index: number): Reading | undefined {
   return isMeasure ? { value: 1, end } : undefined;
 }
 
-/** Reads the number before a unit. */
+/** "Trip charge sixty two hours" is more likely a price of 60 and then 2 hours. */
+function canStartWithPrice(tokens: Tokens, index: number): boolean {
+  const previousClass = getNounClass(getKey(tokens, index - 1));
+  if (previousClass !== 'fee' && previousClass !== 'generic') return false;
+  const isDistance = DISTANCE_UNITS.has(matchPhrase(UNITS, tokens, index + 1)?.value ?? '');
+  return !isDistance && /(ty|hundred) /i.test(tokens[index]?.text ?? '');
+}
+
+/** Reads the number before a unit. "2:15 hours" is 2.25. */
 function readMultiple(tokens: Tokens, index: number): Reading | undefined {
   const token = tokens[index];
   if (token?.type !== 'number')
     return readMisheardNumber(tokens, index) ?? readUnspokenOne(tokens, index);
-  return { value: token.value, ambiguity: token.ambiguity, end: skipKey(tokens, index + 1, '-') };
+  const end = skipKey(tokens, index + 1, '-');
+  const [hours, minutes] = token.text.split(':');
+  if (minutes && matchPhrase(UNITS, tokens, end)?.value === 'hr') {
+    return { value: Number(hours) + Number(minutes) / MINUTES_PER_HOUR, end };
+  }
+  const ambiguity = token.ambiguity ?? (canStartWithPrice(tokens, index) ? 'value' : undefined);
+  return { value: token.value, ambiguity, end };
 }
 
 /** Reads the end of "an hour and a half". */
@@ -94,7 +110,10 @@ function getSizeRole(
   const isSingular = number.value > 1 && SINGULAR_UNITS.has(unitKey);
   const isCounted = previous?.type === 'number' && isLikelyCount(previous);
   const hasArticle = DETERMINERS.has(previous?.key ?? '');
-  if (nouns.length === 0) return isSingular && hasArticle ? 'size' : undefined;
+  if (nouns.length === 0) {
+    const followsItem = getNounClass(previous?.key ?? '') === 'piece' && !TIME_UNITS.has(unit);
+    return isSingular && (hasArticle || followsItem) ? 'size' : undefined;
+  }
   if (isSingular || isCounted) return 'size';
   if (TIME_UNITS.has(unit)) return undefined;
   const headClass = getNounClass(nouns.at(-1) ?? '');
@@ -122,7 +141,9 @@ function readMeasure(tokens: Tokens, index: number): Span | undefined {
   const perItem = matchPhrase(PER_ITEM_SUFFIXES, tokens, end);
   if (perItem) return { end: perItem.end, meaning: { ...quantity, role: 'perItem' } };
 
-  return { end, meaning: { ...quantity, role: getSizeRole(tokens, index, end, unit) } };
+  const isSize = SIZE_ADJECTIVES.has(getKey(tokens, end)) && !isContent(tokens[end + 1]);
+  const role = isSize ? 'size' : getSizeRole(tokens, index, end, unit);
+  return { end, meaning: { ...quantity, role } };
 }
 
 function readCrew(tokens: Tokens, index: number): Span | undefined {

@@ -1,17 +1,19 @@
 import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
 import { getKey, mergeSpans, skipWhile, type Token, type Tokens } from '@/domain/parser/token';
-import { CURRENCY_NAMES, FRACTION_SUFFIXES } from '@/domain/parser/vocabulary/numbers';
+import { CURRENCY_NAMES, FRACTION_SUFFIXES, SCALES } from '@/domain/parser/vocabulary/numbers';
 import { isContent } from '@/domain/parser/wordClass';
 
 import { MAX_ITEM_LENGTH } from './numberContext';
 import { readFraction } from './readFraction';
 import { isMeasureWord, readBelowHundred, type Reading, readNumber } from './readNumber';
 
-/** A fraction alone is a number only before a unit: "half an hour", but not "half bath". */
+/** A fraction alone is a number in "half an hour" and "half a dozen", but not in "half bath". */
 function readMeasuredFraction(tokens: Tokens, index: number): Reading | undefined {
   const fraction = readFraction(tokens, index);
   if (!fraction) return undefined;
   const end = skipPhrase(FRACTION_SUFFIXES, tokens, fraction.end);
+  const scale = SCALES.get(getKey(tokens, end));
+  if (scale) return { value: fraction.value * scale, end: end + 1 };
   return isMeasureWord(tokens, end) ? { value: fraction.value, end } : undefined;
 }
 

@@ -4,88 +4,25 @@ import {
   getKey,
   isAmount,
   isBoundary,
-  type Meaning,
   mergeSpans,
-  type QuantityTerms,
-  skipWhile,
   type Span,
   type Token,
-  type TokenOf,
   type Tokens,
 } from '@/domain/parser/token';
 import { MONTHS } from '@/domain/parser/vocabulary/dates';
-import { DETERMINERS, NUMBER_HOMOPHONES } from '@/domain/parser/vocabulary/grammar';
+import { NUMBER_HOMOPHONES } from '@/domain/parser/vocabulary/grammar';
 import { PRICE_PREFIXES, RATE_SIGNS } from '@/domain/parser/vocabulary/prices';
-import { CONTAINERS, COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
-import { getNounPhrase, getSingular, isWorkVerb } from '@/domain/parser/wordClass';
+import { COUNT_PREFIXES } from '@/domain/parser/vocabulary/units';
+import { getNounPhrase, isWorkVerb } from '@/domain/parser/wordClass';
 
+import { classifyNumber } from './classifyNumber';
 import {
+  findAdjacentPrice,
   findUncountedRate,
   getNumberContext,
   isLikelyCount,
   MAX_ITEM_LENGTH,
-  type NumberContext,
 } from './numberContext';
-
-type NumberToken = TokenOf<'number'>;
-
-/** True if a number before a noun counts or sizes that noun, and does not price the words before. */
-function belongsToNoun(number: NumberToken, { before, after, nextAmount }: NumberContext): boolean {
-  if (before === 'opening' || number.value === 1) return true;
-  if (nextAmount === 'rate') return after === 'plural' || isLikelyCount(number);
-  const isObject = before === 'verb' && after === 'plural';
-  // No price has a currency: "axle nut 9 mobile fee 40", but "paint 2 doors 150".
-  if (nextAmount === 'number') return isObject && isLikelyCount(number);
-  return isObject || isLikelyCount(number);
-}
-
-/** "Outlets, 6, $25 each" and "3 for $10" have the count directly before the price. */
-function precedesPrice(tokens: Tokens, index: number): boolean {
-  const nextIndex = skipWhile(tokens, index + 1, ({ key }) => key === ',' || key === 'for', 2);
-  return tokens[nextIndex]?.type === 'price';
-}
-
-/** "A 3 bedroom house" and "set of 4 tires" are one item each. "2 GFCI" may be two. */
-function getCountRole(tokens: Tokens, index: number, isPluralNext: boolean): QuantityTerms['role'] {
-  const previousKey = getKey(tokens, index - 1);
-  if (previousKey === 'of' && CONTAINERS.has(getSingular(getKey(tokens, index - 2)))) return 'size';
-  if (isPluralNext) return undefined;
-  return DETERMINERS.has(previousKey) ? 'size' : 'possibleSize';
-}
-
-/** Digits before a price with a currency may be a room or a model: "cabin 204 fix rod $35". */
-function canBeLabel(tokens: Tokens, index: number): boolean {
-  const end = skipWhile(tokens, index, ({ key }) => key !== '.', MAX_ITEM_LENGTH);
-  const hasCurrency = (token: Token): boolean =>
-    token.type === 'price' && token.currency !== undefined;
-  return /^\d+$/.test(tokens[index]?.text ?? '') && tokens.slice(index, end).some(hasCurrency);
-}
-
-function classifyNumber(
-  number: NumberToken,
-  tokens: Tokens,
-  index: number,
-  output: Tokens,
-): Meaning {
-  const context = getNumberContext(tokens, index, output);
-  const { before, after, nextAmount } = context;
-  const count = { ...number, type: 'quantity', unit: 'ea' } as const;
-
-  if (before === 'uncountedRate' && (nextAmount !== 'rate' || after === 'closing')) {
-    return { ...count, role: 'afterRate' };
-  }
-  if (after === 'link') return count;
-  if (after === 'closing') {
-    const canBeCount = isLikelyCount(number) || nextAmount === 'rate';
-    if (canBeCount && precedesPrice(tokens, index)) return count;
-  } else if (belongsToNoun(number, context)) {
-    return number.value === 1
-      ? count
-      : { ...count, role: getCountRole(tokens, index, after === 'plural') };
-  }
-  const ambiguity = number.ambiguity ?? (canBeLabel(tokens, index) ? 'value' : undefined);
-  return { ...number, type: 'price', ambiguity };
-}
 
 function readBareNumber(tokens: Tokens, index: number, output: Tokens): Span | undefined {
   const [number, next] = [tokens[index], tokens[index + 1]];
@@ -121,7 +58,7 @@ function readPrefixedCount(tokens: Tokens, index: number, output: Tokens): Span 
   return { end: prefix.end + 1, meaning: { ...number, type: 'quantity', unit: 'ea', role } };
 }
 
-/** Reads "at 85" or "for $60", but not "for 3 outlets". */
+/** Reads "at 85" or "for $60", but not "for 3 outlets" or "dinner for 8, $640". */
 function readPrefixedPrice(tokens: Tokens, index: number, output: Tokens): Span | undefined {
   const prefix = matchPhrase(PRICE_PREFIXES, tokens, index);
   const amount = prefix && tokens[prefix.end];
@@ -133,9 +70,14 @@ function readPrefixedPrice(tokens: Tokens, index: number, output: Tokens): Span 
       after === 'link' ||
       (after === 'singular' && amount.value === 1) ||
       (after === 'plural' && (isLikelyCount(amount) || nextAmount !== 'number'));
-    if (isCount) return undefined;
+    const isPriceNext =
+      getKey(tokens, index) === 'for' && findAdjacentPrice(tokens, prefix.end + 1);
+    if (isCount || isPriceNext) return undefined;
   }
-  return { end: prefix.end + 1, meaning: { ...prefix.value, ...amount, type: 'price' } };
+  const price = { ...prefix.value, ...amount, type: 'price' } as const;
+  // "3 visits at $50 flat" says both each and in all.
+  const isContradictory = prefix.value.basis === 'rate' && price.basis === 'flat';
+  return { end: prefix.end + 1, meaning: isContradictory ? { ...price, basis: undefined } : price };
 }
 
 /** Reads the "too" of "and too dish packs at $15 each", where the rate has no other count. */

@@ -1,9 +1,12 @@
 import type { LineKind } from '@/domain/lineItem';
+import { isLikelyCount } from '@/domain/parser/amounts/numberContext';
+import { matchPhrase } from '@/domain/parser/phrase';
 import type { Token, Tokens } from '@/domain/parser/token';
 import { CONDITION_WORDS } from '@/domain/parser/vocabulary/notes';
+import { OVERLAP_CUES } from '@/domain/parser/vocabulary/prices';
 import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
-import { getNounPhrase } from '@/domain/parser/wordClass';
+import { getNounPhrase, isContent } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
 import { classifyDescription } from './classifyDescription';
@@ -30,17 +33,47 @@ function lacksPrice({ price, content }: Clause): boolean {
   return price.basis === 'pending' || price.basis === 'repeated';
 }
 
-/** True at a discount or payment that no statement reader understood, but not at "96% furnace". */
+/** True at "-$50" and at a discount or payment that no reader understood, but not at "96% furnace". */
 function isAdjustment({ type, key }: Token, index: number, tokens: Tokens): boolean {
+  if (key === '-')
+    return tokens[index]?.hasSpaceBefore === true && tokens[index + 1]?.type === 'price';
   if (type !== 'percent') return ADJUSTMENT_WORDS.has(key);
   return classifyDescription(getNounPhrase(tokens, index + 1)) !== 'goods';
 }
 
-function findClauseDoubt(clause: Clause, description: string): ReviewReason | undefined {
+/** True for a number left in the description that may be the price or count of another item. */
+function isAmbiguousNumber(token: Token): boolean {
+  if (token.type === 'descriptor') return token.ambiguity !== undefined;
+  return (
+    token.type === 'quantity' &&
+    token.unit === 'ea' &&
+    token.role === 'possibleSize' &&
+    !isLikelyCount(token)
+  );
+}
+
+/** True for "including $120 in parts", and for the start of a breakdown: "$150 (paint $100". */
+function overlapsOtherPrice({ tokens }: Clause, previous: Clause | undefined): boolean {
+  const startsBreakdown =
+    previous?.price !== undefined &&
+    ['(', ':'].includes(tokens[0]?.text ?? '') &&
+    isContent(tokens[1]);
+  return startsBreakdown || tokens.some((_, index) => matchPhrase(OVERLAP_CUES, tokens, index));
+}
+
+function findClauseDoubt(
+  clause: Clause,
+  quantity: BilledQuantity,
+  description: string,
+): ReviewReason | undefined {
   if (lacksPrice(clause)) return 'missingPrice';
   if (!description) return 'missingDescription';
   if (clause.tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
-  return clause.tokens.some(isAdjustment) ? 'chargeOrCredit' : undefined;
+  if (clause.tokens.some(isAdjustment)) return 'chargeOrCredit';
+  const isAmbiguous = clause.tokens.some(
+    (token) => token !== quantity.token && isAmbiguousNumber(token),
+  );
+  return isAmbiguous ? 'ambiguousNumber' : undefined;
 }
 
 function buildLine(clause: Clause, kind: LineKind, currency: string): DraftLine {
@@ -57,7 +90,7 @@ function buildLine(clause: Clause, kind: LineKind, currency: string): DraftLine 
     unit: quantity.unit,
     rateMinor,
     taxable: true,
-    reviewReason: findClauseDoubt(clause, description) ?? reviewReason,
+    reviewReason: findClauseDoubt(clause, quantity, description) ?? reviewReason,
     sourceText: source.text,
     offset: source.offset,
     clause,
@@ -67,5 +100,9 @@ function buildLine(clause: Clause, kind: LineKind, currency: string): DraftLine 
 /** Builds one line from each clause. */
 export function buildLines(clauses: readonly Clause[], currency: string): DraftLine[] {
   const kinds = classifyKinds(clauses);
-  return clauses.map((clause, index) => buildLine(clause, kinds[index] ?? 'other', currency));
+  return clauses.map((clause, index) => {
+    const line = buildLine(clause, kinds[index] ?? 'other', currency);
+    const isOverlapping = !line.reviewReason && overlapsOtherPrice(clause, clauses[index - 1]);
+    return isOverlapping ? { ...line, reviewReason: 'overlappingPrice' } : line;
+  });
 }

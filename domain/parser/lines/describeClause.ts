@@ -8,16 +8,23 @@ import {
   type Token,
   type Tokens,
 } from '@/domain/parser/token';
-import { CONNECTIVES, INTRODUCTORY_WORDS, PARTICLES } from '@/domain/parser/vocabulary/grammar';
-import { BILLING_NOUNS, CONTAINERS } from '@/domain/parser/vocabulary/units';
+import {
+  CONNECTIVES,
+  INTRODUCTORY_WORDS,
+  PARTICLES,
+  PREPOSITIONS,
+} from '@/domain/parser/vocabulary/grammar';
+import { CONTAINERS } from '@/domain/parser/vocabulary/units';
 import { PLAIN_LABOR_NOUNS } from '@/domain/parser/vocabulary/work';
 import {
+  endsWithVerb,
   getNounClass,
   getSingular,
   getVerb,
   isContent,
   isDuration,
   isFiller,
+  isPlural,
 } from '@/domain/parser/wordClass';
 
 import type { Clause, Quantity } from './clause';
@@ -47,13 +54,14 @@ function findUnitNoun({ tokens, content }: Clause, count: Quantity | undefined):
   const countIndex = tokens.indexOf(count);
   const [previous, noun] = [tokens[countIndex - 1], tokens[countIndex + 1]];
   if (!previous || !noun || noun !== content.at(-1)) return undefined;
-  const isUnit =
-    previous.type !== 'word' ||
-    CONTAINERS.has(getSingular(noun.key)) ||
-    (BILLING_NOUNS.has(getSingular(noun.key)) &&
-      getNounClass(previous.key) &&
-      !getVerb(previous.key));
-  return isUnit ? noun : undefined;
+  if (previous.type !== 'word') return noun;
+  // The object of a verb stays in its place: "moved 40 boxes", "paint 3 doors".
+  if (getVerb(previous.key)?.form === 'past' || PARTICLES.has(previous.key)) return undefined;
+  if (CONTAINERS.has(getSingular(noun.key))) return noun;
+  if (!isPlural(noun.key) || endsWithVerb(tokens.slice(0, countIndex))) return undefined;
+  // One unlisted word may be a verb too: "reweave 6 chairs".
+  const followsNoun = isContent(previous) && (content.length > 2 || getNounClass(previous.key));
+  return followsNoun || PREPOSITIONS.has(previous.key) ? noun : undefined;
 }
 
 /** Splits `tokens` where a price, a duration or a sentence break interrupts the description. */
@@ -91,5 +99,8 @@ export function describeClause(clause: Clause, billed: Quantity | undefined): st
     .map((phrase) => joinTokens(trimTokens(phrase, isFiller)));
   const specific = phrases.filter((phrase) => !PLAIN_LABOR_NOUNS.has(phrase.toLowerCase()));
   const description = upperFirst((specific.length > 0 ? specific : phrases).join(', '));
-  return unitNoun ? `${description} (per ${getSingular(unitNoun.key)})` : description;
+  const isRepeated = clause.content.some((word) => word !== unitNoun && word.key === unitNoun?.key);
+  return unitNoun && !isRepeated
+    ? `${description} (per ${getSingular(unitNoun.key)})`
+    : description;
 }

@@ -1,4 +1,5 @@
 import type { SavedLineItem } from '@/domain/lineItem';
+import { isProduct } from '@/domain/parser/amounts/numberContext';
 import { isAmount } from '@/domain/parser/token';
 import { DETERMINERS, QUALIFIERS, SUBJECTS } from '@/domain/parser/vocabulary/grammar';
 import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
@@ -62,9 +63,22 @@ function continuesNote(clause: Clause, next: Clause): boolean {
   return isNote(clause) || !(clause.price || hasDuration(clause) || isWork(clause));
 }
 
+/** "Labor $240, 3 hours at $80" states one amount twice. */
+function restatesPrice(
+  { price: total }: Clause,
+  { price: rate, quantities: [count] }: Clause,
+): boolean {
+  if (!total || !count || count.value === 1 || total.basis === 'rate' || rate?.basis !== 'rate')
+    return false;
+  return isProduct(total, count, rate);
+}
+
 /** "$60 an hour, and it was 3 hours", "$45 each, and there are 12", "$89, waived". */
 function completesPrice(clause: Clause, next: Clause): boolean {
-  if (next.price) return next.price.basis === 'free' && !isDescribed(next) && !hasQuantity(next);
+  if (next.price) {
+    if (isDescribed(next)) return false;
+    return hasQuantity(next) ? restatesPrice(clause, next) : next.price.basis === 'free';
+  }
   if (isGeneralRate(clause) && isDescribed(next)) return false;
   if (next.quantities[0]?.role === 'afterRate') return true;
   if (hasQuantity(clause)) return next.quantities[0]?.role === 'perItem' && !isDescribed(next);

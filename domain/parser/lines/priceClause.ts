@@ -29,6 +29,10 @@ const MAX_LIKELY_RATES: Partial<Record<LineUnit, number>> = {
   km: 3,
 };
 
+/** From this quantity, price and product up, "at" may mean a total: "500 flyers at $120". */
+const MIN_BULK_FACTOR = 30;
+const MIN_BULK_AMOUNT = 10_000;
+
 /** Per these units, "four fifty" is 4.50. */
 const LOW_RATE_UNITS = new Set(['ft', 'sq ft', 'm', 'sq m', 'gal', 'L', 'lb', 'kg', 'mi', 'km']);
 
@@ -49,6 +53,12 @@ function getPriceValue({ value, ambiguity, basis }: Price, unit: LineUnit, token
   return isCents ? value / 100 : value;
 }
 
+function canBeRateOrTotal(price: Price, { value, unit }: BilledQuantity): boolean {
+  if (!price.basis) return value !== 1;
+  if (price.basis !== 'rate' || price.unit || TIME_UNITS.has(unit)) return false;
+  return Math.min(price.value, value) >= MIN_BULK_FACTOR && price.value * value >= MIN_BULK_AMOUNT;
+}
+
 function findPriceDoubt(
   price: Price,
   quantity: BilledQuantity,
@@ -57,7 +67,7 @@ function findPriceDoubt(
   // Only one reading of "one twenty an hour" or "two fifty a foot" is a believable rate.
   const isScaleEvident = price.basis === 'rate' && quantity.unit !== 'ea';
   if (price.ambiguity === 'value' || (price.ambiguity && !isScaleEvident)) return 'ambiguousNumber';
-  if (!price.basis && quantity.value !== 1) return 'unitPriceOrTotal';
+  if (canBeRateOrTotal(price, quantity)) return 'unitPriceOrTotal';
   return price.currency && price.currency !== currency ? 'otherCurrency' : undefined;
 }
 

@@ -5,6 +5,7 @@ import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
 import { isContent, isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
+import { classifyDescription } from './classifyDescription';
 import { type Clause, isDefinite, type Price, type Quantity } from './clause';
 
 export interface BilledQuantity {
@@ -52,7 +53,8 @@ function findTotaledToken({ tokens, quantities }: Clause): Quantity | undefined 
 /** "$85 an hour" and "elbows at $2.40" need a quantity. "$40 a month" is for one month. */
 function needsQuantity({ price, content }: Clause): boolean {
   if (price?.unit) return price.unit !== 'month' && price.unit !== 'week';
-  return price?.basis === 'rate' && isPlural(content.at(-1)?.text.toLowerCase() ?? '');
+  const lastWord = content.at(-1)?.text.toLowerCase() ?? '';
+  return price?.basis === 'rate' && (isPlural(lastWord) || lastWord === 'twice');
 }
 
 function readQuantity(token: Quantity, { tokens, quantities, price }: Clause): BilledQuantity {
@@ -62,9 +64,8 @@ function readQuantity(token: Quantity, { tokens, quantities, price }: Clause): B
     // A count of no noun is in the unit of its rate: "3 @ $85/hr".
     const isBareCount =
       unit === 'ea' && token.role !== 'crew' && !isContent(tokens[tokens.indexOf(token) + 1]);
-    return isBareCount
-      ? { value, unit: priceUnit, token }
-      : { value, unit, token, reviewReason: 'unitMismatch' };
+    if (!isBareCount) return { value, unit, token, reviewReason: 'unitMismatch' };
+    return { value, unit: priceUnit, token, reviewReason: token.ambiguity && 'ambiguousNumber' };
   }
   const hasRival = quantities.some(
     (other) => !other.role && other.unit === unit && other.value !== value,
@@ -73,11 +74,33 @@ function readQuantity(token: Quantity, { tokens, quantities, price }: Clause): B
   return { value, unit, token, reviewReason: isAmbiguous ? 'ambiguousNumber' : undefined };
 }
 
-/** Returns the 4 of "4 visits, 2 hours each" or "4 rooms x 2 hours", else 1. */
-function getRepeatCount(token: Quantity, { tokens, quantities }: Clause): number {
-  const isFactor = token.role === 'perItem' || getKey(tokens, tokens.indexOf(token) - 1) === 'x';
-  const count = quantities.find((other) => other !== token && !other.role);
-  return isFactor && count ? count.value : 1;
+/** True for the 4 of "4 visits, 2 hours each", "4 visits of 2 hours" or "4 two hour visits". */
+function isFactor(count: Quantity, measure: Quantity, { tokens, price }: Clause): boolean {
+  const measureIndex = tokens.indexOf(measure);
+  const previousKey = getKey(tokens, measureIndex - 1);
+  if (measure.role === 'perItem' || previousKey === 'x') return true;
+  const countIndex = measureIndex - (previousKey === 'of' ? 3 : 1);
+  return tokens[countIndex] === count && measure.unit !== 'ea' && price?.unit === measure.unit;
+}
+
+/** Applies the other count of `clause`, if it has one, to `token`. */
+function multiplyByCount(token: Quantity, clause: Clause): BilledQuantity {
+  const { tokens, quantities, price } = clause;
+  const billed = readQuantity(token, clause);
+  const count = quantities.find((other) => other !== token && !other.role && other.value !== 1);
+  if (!count) return billed;
+
+  const isRate = price?.basis === 'rate';
+  const hasFactor = isFactor(count, token, clause);
+  // "4 lessons, 30 minutes each, at $35" may be per lesson, and "2 fans, 3 days at $30" per fan.
+  const isAmbiguous = hasFactor
+    ? token.value < 1 && !price?.unit
+    : token.unit !== 'ea' && classifyDescription(tokens) !== 'work';
+  return {
+    ...billed,
+    value: hasFactor ? token.value * count.value : token.value,
+    reviewReason: isRate && isAmbiguous ? 'ambiguousNumber' : billed.reviewReason,
+  };
 }
 
 function multiplyByCrew(
@@ -100,6 +123,7 @@ function multiplyByCrew(
 /** Chooses what the price of `clause` is for. Its other quantities belong to the description. */
 export function selectQuantity(clause: Clause): BilledQuantity {
   const { quantities, price } = clause;
+  if (price?.basis === 'flat') return { value: 1, unit: 'ea' };
   const token = price?.basis === 'rate' ? findRatedToken(clause, price) : findTotaledToken(clause);
   if (!token) {
     const reviewReason = needsQuantity(clause) ? 'missingQuantity' : undefined;
@@ -114,10 +138,7 @@ export function selectQuantity(clause: Clause): BilledQuantity {
     return { value: 1, unit: 'ea', reviewReason: 'ambiguousNumber' };
   }
 
-  const billed = {
-    ...readQuantity(token, clause),
-    value: token.value * getRepeatCount(token, clause),
-  };
+  const billed = multiplyByCount(token, clause);
   const crew = quantities.find(({ role }) => role === 'crew');
   return crew && isDuration(token) ? multiplyByCrew(billed, crew, clause) : billed;
 }

@@ -25,7 +25,9 @@ interface ClientMatch {
 
 function formatName(name: string): string {
   if (name !== name.toLowerCase()) return upperFirst(name);
-  return name.replace(/[^ -]+/g, (word) => (NAME_JOINERS.has(word) ? word : upperFirst(word)));
+  return name.replace(/\bo['’]|[^ -]+/g, (word) =>
+    NAME_JOINERS.has(word) ? word : upperFirst(word),
+  );
 }
 
 function readClient(

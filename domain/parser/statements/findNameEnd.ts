@@ -1,3 +1,4 @@
+import { isLikelyCount } from '@/domain/parser/amounts/numberContext';
 import { skipPhrase } from '@/domain/parser/phrase';
 import {
   getKey,
@@ -18,6 +19,8 @@ import {
 import { MONTHS, WEEKDAYS } from '@/domain/parser/vocabulary/dates';
 import { SUBJECTS } from '@/domain/parser/vocabulary/grammar';
 import {
+  getNounPhrase,
+  getVerb,
   isContent,
   isDuration,
   isPlural,
@@ -67,7 +70,11 @@ function countCapitalizedWords(tokens: Tokens, start: number): number {
     ({ key, text }, index) =>
       index >= PERSONAL_NAME_LENGTH &&
       !BUSINESS_SUFFIXES.has(key) &&
-      (MONTHS.has(key) || WEEKDAYS.has(key) || BRANDS.has(key) || /^[A-Z\d-]{2,}$/.test(text)),
+      (MONTHS.has(key) ||
+        WEEKDAYS.has(key) ||
+        BRANDS.has(key) ||
+        getVerb(key)?.form === 'past' ||
+        /^[A-Z\d-]{2,}$/.test(text)),
   );
   const name = descriptionIndex < 0 ? words : words.slice(0, descriptionIndex);
   const isCommonWord = ({ key }: Token): boolean =>
@@ -81,7 +88,12 @@ function needsDescription(tokens: Tokens, index: number): boolean {
   const [amount, next] = [tokens[amountIndex], tokens[amountIndex + 1]];
   const isDescribedNext = next?.key === 'for' || next?.key === 'of';
   if (!isAmount(amount) || isDuration(amount) || isDescribedNext) return false;
-  return amount.type === 'price' || !isContent(next);
+  if (amount.type === 'price' || !isContent(next)) return true;
+  // In "fire pit 1,250 seating wall", the number counts nothing, so it is a price.
+  const isCount =
+    isLikelyCount(amount) ||
+    getNounPhrase(tokens, amountIndex + 1).some(({ key }) => isPlural(key));
+  return amount.type === 'number' && !isCount;
 }
 
 /** Without capitals, a name is what precedes the first word of the trade. */

@@ -1,5 +1,12 @@
 import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
-import { getKey, joinTokens, skipWhile, type Span, type Tokens } from '@/domain/parser/token';
+import {
+  getKey,
+  isBoundary,
+  joinTokens,
+  skipWhile,
+  type Span,
+  type Tokens,
+} from '@/domain/parser/token';
 import { NOTE_CUES, NOTE_OPENERS, NOTE_PREFIXES } from '@/domain/parser/vocabulary/notes';
 import { PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
 
@@ -23,10 +30,12 @@ export function readNote(tokens: Tokens, index: number): Span | undefined {
   const end = skipWhile(tokens, start, ({ type, key }) => key !== '.' && type !== 'statement');
   const note = tokens.slice(start, end);
   // Without punctuation, the note may have run on into an item.
-  const hasItem = note.some((token) => token.type === 'price' && token.value > 0);
+  const hasPrice = note.some((token) => token.type === 'price' && token.value > 0);
+  const endsWithNumber =
+    note.at(-1)?.type === 'number' && !tokens.slice(index, end).some(isBoundary);
   const isPunctuated = tokens[end]?.key === '.';
   return createStatementSpan(end, {
     note: joinTokens(note),
-    reviewReason: hasItem && !isPunctuated ? 'priceInNote' : undefined,
+    reviewReason: (hasPrice || endsWithNumber) && !isPunctuated ? 'priceInNote' : undefined,
   });
 }

@@ -61,6 +61,7 @@ export const NAME_ENDINGS = createPhraseSet(',? inc|llc|ltd|jr|sr', 'family');
 /** Capitalized, but not clients: "pads for Honda Civic". */
 export const BRANDS = createWordSet(`
   audi bmw chevy chevrolet dodge ford gmc honda hyundai jeep kia lexus mazda mercedes nissan ram
+  peugeot deere kubota stihl husqvarna microsoft
   subaru tesla toyota volvo vw bosch carrier delta ge kenmore kohler lennox lg maytag moen nest rheem
   samsung trane whirlpool ikea google facebook instagram wordpress christmas easter
 `);

@@ -67,6 +67,7 @@ export const HESITATIONS = createPhraseSet(
   'that|thatll should|will? do|be|cover it ,? thanks?',
   'i think|guess|believe',
   'or so',
+  'ended up having to',
 );
 
 /** Read as one word, because a part of each would otherwise be a number, a unit or a cue. */
@@ -77,6 +78,7 @@ export const FIXED_TERMS = createPhraseSet(
   'yard cleanup|clean|work|waste|debris|sign',
   'meter base|socket|box',
   'foot valve',
+  'pump out',
   'flat tire|white|roof|paint|pack',
   'off white|site',
   'bird|safety|pool|fishing net',
@@ -85,6 +87,8 @@ export const FIXED_TERMS = createPhraseSet(
   'zero|five|ten w twenty|thirty|forty',
   'r four ten a',
   'r 22|410|134 a?',
+  'one on|to one',
+  '2|3|4|5 in 1',
   'feel free',
   'not included',
 );
@@ -106,7 +110,7 @@ export type CorrectionStrength = 'weak' | 'medium' | 'strong';
  */
 export const CORRECTION_MARKERS = createPhraseTable<CorrectionStrength>([
   ['weak', 'no|nope|wait', 'hold|hang on', 'call it|that'],
-  ['medium', 'actually|sorry|correction', 'oh wait|no'],
+  ['medium', 'actually|sorry|correction', 'oh wait|no', 'wait it|that was'],
   [
     'strong',
     'oops',

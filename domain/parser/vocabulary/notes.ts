@@ -37,7 +37,13 @@ export const NOTE_CUES = createPhraseSet(
   'dry|cure|set|sit for|overnight',
   'is|are|looks|seems good|fine|low|old|worn|extra|under|not|working|running|leaking|failing',
   '<descriptor> old',
-  'work|job starts|begins',
+  'work|job starts|begins|takes',
+  'is|are starting|getting|showing|near',
+  'may|might|could be|change|vary|need|take',
+  'tested|tests|works|working fine|good|great|ok|okay',
+  'no * found',
+  'see you',
+  'have a good|great|nice',
 );
 
 /** A priced line with one of these may be about work that is not being billed. */

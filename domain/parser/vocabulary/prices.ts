@@ -2,6 +2,7 @@ import { createPhraseSet, createPhraseTable, createWordSet } from '@/domain/pars
 import type { PriceTerms } from '@/domain/parser/token';
 
 const ABOUT = 'about|around|like|roughly|only|just?';
+const FLAT_RATE = 'flat|fixed rate|fee|price';
 const RATE_IS = `rate ,|is|was|of? ${ABOUT}`;
 
 /** Before a number, these make it a price. */
@@ -10,10 +11,10 @@ export const PRICE_PREFIXES = createPhraseTable<PriceTerms>([
   [{ basis: 'rate', unit: 'hr' }, `at? an|my? hourly ${RATE_IS}`, 'hourly is|at?'],
   [{ basis: 'rate', unit: 'day' }, `at? a|my? day|daily ${RATE_IS}`],
   [{ basis: 'rate', unit: 'ea' }, 'each one? is|was|at|costs|cost'],
+  [{ basis: 'flat' }, 'for|at a flat', `for|at? a? ${FLAT_RATE} ,|of|is|was?`],
   [
     { basis: 'total' },
     `for|= ${ABOUT}`,
-    'for|at? a? flat|fixed rate|fee|price? ,|of|is|was?',
     'for? a? total of',
     `came|comes|come out? to ${ABOUT}`,
     'totaling|totalling',
@@ -28,7 +29,13 @@ export const PRICE_PREFIXES = createPhraseTable<PriceTerms>([
 
 /** After a number, these make it a price. A unit ("an hour", "/ft") is read from `UNITS`. */
 export const PRICE_SUFFIXES = createPhraseTable<PriceTerms>([
-  [{ basis: 'rate', unit: 'ea' }, '/|for? each|ea|apiece', 'for each one'],
+  [
+    { basis: 'rate', unit: 'ea' },
+    '/|for|flat? each|ea|apiece',
+    'flat per *',
+    'for each one',
+    'each time',
+  ],
   [
     { basis: 'rate', unit: 'hr', crewBasis: 'person' },
     'per|a|/ man|person|mover per|an|/? hour|hr',
@@ -36,14 +43,12 @@ export const PRICE_SUFFIXES = createPhraseTable<PriceTerms>([
     'each per|an hour',
   ],
   [{ basis: 'rate', unit: 'hr' }, 'hourly|ph', 'p / h', 'and|in hour'],
+  [{ basis: 'flat' }, FLAT_RATE, 'flat', 'lump sum'],
   [
     { basis: 'total' },
     'in? total',
     'altogether',
     'all in|together|told',
-    'flat|fixed rate|fee|price',
-    'flat',
-    'lump sum',
     'for all|both of them|it|those',
     'for both|everything',
     'for the lot|pair|set|bunch',
@@ -107,4 +112,12 @@ export const QUALIFIER_PHRASES = createPhraseSet(
   'parts|materials|material and|&|+|/ labor|labour included?',
   'labor|labour|time and|&|+|/ parts|materials|material included?',
   'parts|materials|supplies|labor|labour|paint|tax|vat|all|everything is|are? included',
+);
+
+/** Before a price, these say that another price contains or replaces it. */
+export const OVERLAP_CUES = createPhraseSet(
+  'including|includes|incl a|an|the|my|about? <price>',
+  'normally|usually|originally|quoted *? <price>',
+  'marked|reduced|round|rounded it? up|down|off? to <price>',
+  'capped <price>',
 );

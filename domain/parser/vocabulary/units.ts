@@ -34,6 +34,8 @@ export const SHORT_UNITS: Partial<Record<LineUnit, LineUnit>> = {
   'sq m': 'm',
 };
 
+export const MINUTES_PER_HOUR = 60;
+
 export const TIME_UNITS = createWordSet('hr day week month');
 export const DISTANCE_UNITS = createWordSet('mi km');
 
@@ -47,6 +49,8 @@ export const CONTAINERS = createWordSet(`
   bag bale barrel bottle box bucket bundle can carton case coil drum flat jug length load pack pail
   pair pallet piece pint qt quart roll sack set sheet spool square stick tray truckload tube
 `);
+
+export const CONTAINER_SUFFIXES = createPhraseSet('for the bag|box|bundle|carton|case|pack|pallet');
 
 /** Other things that a price is per: "$40 a visit". */
 export const BILLING_NOUNS = createWordSet(`
@@ -67,7 +71,11 @@ export const NUMBER_LABELS = createPhraseSet(
   '#|number|po|version',
   'rm|bldg|apt|suite|ste|route|highway',
   'model|cat|schedule|sch|group|series|size|type|grade|merv',
-  'code|phone|serial number? is?',
+  'iphone|ipad|galaxy|pixel|xbox|playstation|ps|silverado|sierra|sprinter',
+  'work|purchase order',
+  'code|phone|serial|odometer number? is?',
+  'lockbox|combination|temperature|pressure is|was|at',
+  'set|reset it|thermostat? to',
   'arrived|left|started|finished at',
   'until|till',
 );
@@ -107,6 +115,25 @@ export const PER_ITEM_SUFFIXES = createPhraseSet(
 export const ROUND_TRIP_SUFFIXES = createPhraseSet('each way');
 
 export const COUNT_PREFIXES = createPhraseSet('qty|quantity ,|of|is?', 'x|times');
+
+/** After a measure, these make it a size: "6 feet high". */
+export const SIZE_ADJECTIVES = createWordSet('tall high deep wide thick');
+
+/** Numbers that name a time or a position in a series. */
+export const NUMBER_IDIOMS = createPhraseSet(
+  'at <number> in the morning|afternoon|evening',
+  'at <number> at night',
+  'payment|installment|visit|session|part|day|week|stage|draw <number> of <number>',
+);
+
+const BEDROOMS = 'bed|beds|bedroom|bedrooms|br|bd|bdrm';
+const BATHROOMS = 'bath|baths|bathroom|bathrooms|ba';
+
+/** The size of a property, if its numbers are small: "3 bed 2 bath", but not "350 bedroom 200 bath". */
+export const PROPERTY_SIZES = createPhraseSet(
+  `<number> ${BEDROOMS} ,|/|and? <number> ${BATHROOMS}`,
+  '<number> bed|bedroom|br|car|acre house|home|apartment|condo|flat|unit|property|garage|lot',
+);
 
 export const DIMENSIONS = createPhraseSet(
   '<number> by <number>|<quantity>|twos|threes|fours|sixes|eights|tens|twelves',

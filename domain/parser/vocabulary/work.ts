@@ -69,11 +69,11 @@ export const FEE_NOUNS = createWordSet(`
 
 /** Work named by a noun. A two-word term is joined with an underscore. */
 export const SERVICE_NOUNS = createWordSet(`
-  abatement adjustment alignment assembly assessment assistance blowout brake_job buildout bush_trim
+  abatement adjustment alignment assembly assessment assistance backup blowout brake_job buildout bush_trim
   callback care carpentry changeout check checkup cleanout cleanup clearance coat control diag
-  diagnosis diagnostic disassembly electrical emergency estimate exam flush followup haircut
+  diagnosis diagnostic disassembly electrical emergency estimate exam flush followup
   handyman haulaway hedge_trim hookup hour housekeeping janitorial job jump_start laundry lockchange
-  lockout lube maintenance makeover manicure masonry massage moveout nail_trim overhaul package
+  lockout lube maintenance makeover masonry moveout nail_trim night overhaul package
   pickup plan plumbing project pumpout reassembly recharge recovery removal replacement roughin
   sealcoat search setup shrub_trim standby startup survey teardown tearoff tearout touchup transfer
   treatment tree_trim tuneup turnover visit walkthrough warranty washdown weatherization yardclean
@@ -89,6 +89,7 @@ export const PROFESSIONAL_NOUNS = createWordSet(`
   payroll photo photography podcast portrait poster proofreading recording report research resume
   retouching review revision seo session shoot site strategy support taxprep taxreturn training
   translation tutoring video voiceover website word workshop
+  balayage dj facial haircut highlight makeup manicure massage pedicure
 `);
 
 /** Endings of nouns that name an activity: "inspection", "weeding". */

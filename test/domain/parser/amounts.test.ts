@@ -53,6 +53,7 @@ describe('durations', () => {
     ['45 minutes', 0.75],
     ['1 hour and 15 minutes', 1.25],
     ['2h30m', 2.5],
+    ['2:15 hours', 2.25],
     ['a couple of hours', 2],
     ['for hours', 4],
   ])('reads "%s"', (duration, expectedHours) => {
@@ -82,8 +83,41 @@ describe('numbers in descriptions', () => {
     'Fix sink at 42 Elm Street',
     'Oil change on a 2015 Camry',
     'Move a grand piano',
+    'Deep clean 3 bed 2 bath',
+    'Mow 2 acre lot',
+    'Bookkeeping for February 2027',
+    'Tax return for 2026',
+    'Shed 10 x 12',
+    'Silverado 2500 brakes',
+    'R 38 insulation',
+    'Lockout at 2 in the morning',
+    'Fertilizer visit 2 of 4',
+    'Upgrade panel from 100 to 200 amps',
+    'Removed oak 60 feet tall',
+    'Water heater 50 gallon',
+    'Logo with 3 revisions',
+    '1500 word article',
   ])('keeps "%s" whole', (description) => {
     expect(parseLines(`${description} $90`)).toEqual([`${description}: 1 ea × 9000`]);
+  });
+
+  test.each([
+    'Fluidmaster 400 fill valve',
+    'Replaced 1222 cartridge',
+    'Oil change 2015 camry',
+    'Wedding cake, serves 100',
+    'Mowing 4 x 48 string trimming',
+    'Subpanel, 385 feeder cable',
+  ])('keeps "%s" whole and flags its number', (description) => {
+    expect(parseLines(`${description} $90`)).toEqual([
+      `${description}: 1 ea × 9000 (ambiguousNumber)`,
+    ]);
+  });
+
+  test('flags a model number where prices have no currency', () => {
+    expect(parseLines('Honda 200 wax 40')).toEqual([
+      'Honda 200 wax: 1 ea × 4000 (ambiguousNumber)',
+    ]);
   });
 });
 
@@ -92,6 +126,13 @@ describe('numbers without a unit or currency', () => {
     ['hub 189 axle nut 9', ['Hub: 1 ea × 18900', 'Axle nut: 1 ea × 900']],
     ['mowing 45 edging 15', ['Mowing: 1 ea × 4500', 'Edging: 1 ea × 1500']],
     ['replace twelve outlets at 25', ['Replace outlets: 12 ea × 2500']],
+    ['tubing 8 labor 2 hours at 90', ['Tubing: 1 ea × 800', 'Labor: 2 hr × 9000']],
+    ['labor 145 / trip 35', ['Labor: 1 ea × 14500', 'Trip: 1 ea × 3500']],
+    ['labor-150 parts-40', ['Labor: 1 ea × 15000', 'Parts: 1 ea × 4000']],
+    ['1) demo 400 2) tile 600', ['Demo: 1 ea × 40000', 'Tile: 1 ea × 60000']],
+    ['fixed the table for 320 thanks', ['Fixed the table: 1 ea × 32000']],
+    ['(2) filters at 19', ['Filters: 2 ea × 1900']],
+    ['half a dozen stakes at 2', ['Stakes: 6 ea × 200']],
     ['filters 2 x 19', ['Filters: 2 ea × 1900']],
     ['filters x2 @ 19', ['Filters: 2 ea × 1900']],
     ['filter $19 x 2', ['Filter: 2 ea × 1900']],

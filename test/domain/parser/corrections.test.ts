@@ -4,6 +4,7 @@ test.each([
   ['2 hours at $90, no wait, make that three hours', 'Labor: 3 hr × 9000'],
   ['2 hours at $45 an hour actually make that $50', 'Labor: 2 hr × 5000'],
   ['2 hours at 80 I mean 85', 'Labor: 2 hr × 8500'],
+  ['3 hours at $80 wait it was 4 hours', 'Labor: 4 hr × 8000'],
   ['1 hour at 95 scratch that 2 hours at 90', 'Labor: 2 hr × 9000'],
   ['Two, sorry, three covers at $6 each', 'Covers: 3 ea × 600'],
   ['3 outlets at $40 each make that 4', 'Outlets: 4 ea × 4000'],

@@ -6,7 +6,6 @@ const KNOWN_DIFFERENCES = {
   'batch3-044': 'the abbreviation "RTU PM" is a material',
   'batch3-069': 'unpriced hours take the other hourly rate, flagged',
   'batch5-020': '"picked up the shelving" is a service',
-  'batch5-032': '"$96 for the box" is its own line, and its contents are flagged',
   'batch5-035': 'a dehumidifier is a rental',
   'batch5-094': 'the misspelled "delivry" is a material',
 };

@@ -21,10 +21,18 @@ describe('new clients', () => {
     ['Bill Harrow & Pike, LLC for mow $50', 'Harrow & Pike, LLC'],
     ['mow for Mrs. O’Neil, $50', 'Mrs. O’Neil'],
     ['Mow $50. Client is José de la Cruz.', 'José de la Cruz'],
+    ["bill kevin o'brien mow $50", "Kevin O'Brien"],
     ['Dana Reyes\nmow $50', 'Dana Reyes'],
     ['mow $50 send the bill to the Hendersons', 'The Hendersons'],
   ])('separates the client from the item in %j', (text, clientName) => {
     expect(parseText(text)).toMatchObject({ clientName, lines: [{ description: 'Mow' }] });
+  });
+
+  test.each([
+    ['invoice dana reyes fire pit 1250 gravel 130', 'Fire pit'],
+    ['Invoice Dana Reyes Replaced toilet $250', 'Replaced toilet'],
+  ])('ends the name before the first item of "%s"', (text, expectedDescription) => {
+    expect(parseText(text).lines[0].description).toBe(expectedDescription);
   });
 
   test.each([

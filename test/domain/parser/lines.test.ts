@@ -51,10 +51,23 @@ describe('quantity and rate', () => {
     ['Shutters are $45 each, and there are 12 of them', 'Shutters: 12 ea × 4500'],
     ['shingles 66 bundles @ $41', 'Shingles (per bundle): 66 ea × 4100'],
     ['ten bags of compost for $70 total', 'Bags of compost: 10 ea × 700'],
+    ['replaced 20 shingles, 650 flat', 'Replaced 20 shingles: 1 ea × 65000'],
+    ['12 tubes, $96 for the box', 'Tubes: 12 ea × 800'],
+    ['dog walking 10 walks at 22 dollars', 'Dog walking (per walk): 10 ea × 2200'],
+    ['piano lessons 4 lessons at $40', 'Piano lessons: 4 ea × 4000'],
+    ['moved 40 boxes at $5', 'Moved boxes: 40 ea × 500'],
+    ['45 minutes at $2 a minute', 'Labor: 0.75 hr × 12000'],
+    ['2 hours at $25 a half hour', 'Labor: 2 hr × 5000'],
+    ['3 dozen cookies at $18 a dozen', 'Cookies: 36 ea × 150'],
+    ['2000 postcards at $80 per thousand', 'Postcards: 2000 ea × 8'],
+    ['labor $240 (3 hours at $80)', 'Labor: 3 hr × 8000'],
     ['3 valves for $50', '3 valves: 1 ea × 5000'],
     ['two guys, three hours each at $50 an hour', 'Labor (crew of 2): 6 hr × 5000'],
     ['3 movers 4 hours at $90 an hour for the crew', 'Labor (crew of 3): 4 hr × 9000'],
     ['8 hours a day for 3 days at $50 an hour', 'Labor (3 days): 24 hr × 5000'],
+    ['3 visits of 2 hours at $50 an hour', '3 visits: 6 hr × 5000'],
+    ['4 two hour lessons at $50 an hour', '4 lessons: 8 hr × 5000'],
+    ['hung 3 doors, total of 5 hours at $60 an hour', 'Hung 3 doors: 5 hr × 6000'],
     ['15 miles each way at 70 cents a mile', 'Mileage: 30 mi × 70'],
     ['200 miles at $0.655 a mile', '200 miles: 1 ea × 13100'],
     ['tightened the handrail no charge', 'Tightened the handrail: 1 ea × 0'],
@@ -75,9 +88,24 @@ describe('flags', () => {
     ['3 movers 4 hours at $150 an hour', 'Labor (crew of 3): 4 hr × 15000 (crewRate)'],
     ['2 days at $50 an hour', 'Labor: 2 day × 5000 (unitMismatch)'],
     ['refund on the valve $20', 'Refund on the valve: 1 ea × 2000 (chargeOrCredit)'],
+    ['goodwill -50', 'Goodwill: 1 ea × 5000 (chargeOrCredit)'],
+    ['500 flyers at $120', 'Flyers: 500 ea × 12000 (unitPriceOrTotal)'],
+    ['3 visits at $50 flat', '3 visits: 1 ea × 5000 (unitPriceOrTotal)'],
+    ['mowed twice at $45', 'Mowed twice: 1 ea × 4500 (missingQuantity)'],
+    ['2 fans 3 days at $30 a day', '2 fans: 3 day × 3000 (ambiguousNumber)'],
+    ['trip charge sixty two hours at eighty', 'Trip charge: 62 hr × 8000 (ambiguousNumber)'],
+    ['4 lessons, 30 minutes each, at $35', '4 lessons: 2 hr × 3500 (ambiguousNumber)'],
     ['optional sealer $80', 'Optional sealer: 1 ea × 8000 (priceInNote)'],
   ])('flags "%s"', (text, expectedLine) => {
     expect(parseLines(text)).toEqual([expectedLine]);
+  });
+
+  test.each([
+    'install $500 including $120 in parts',
+    'parts $80 marked up to $100',
+    'materials $150 (paint $100)',
+  ])('flags the second price of "%s"', (text) => {
+    expect(parseText(text).lines[1].reviewReason).toBe('overlappingPrice');
   });
 
   test('flags a stated total that the lines do not add up to', () => {
@@ -106,6 +134,8 @@ describe('kinds', () => {
     ['paint the door $85', 'service'],
     ['dishwasher install $165', 'service'],
     ['reweave 6 chairs at $55', 'service'],
+    ['septic pump out $375', 'service'],
+    ['manicure $45 nail art $15', 'service'],
     ['paint $85', 'material'],
     ['paint rollers $12', 'material'],
     ['6 recessed lights at $32', 'material'],

@@ -112,6 +112,7 @@ describe('unclear statements', () => {
     ['deposit $500', 'unclearPayment'],
     ['she paid half', 'unclearPayment'],
     ['note the gate sticks latch $20', 'priceInNote'],
+    ['note the gate sticks latch 20', 'priceInNote'],
   ])('flags "%s"', (phrase, reviewReason) => {
     expect(parseText(`${ITEM} ${phrase}`).lines).toMatchObject([
       ...ITEM_LINES,
@@ -127,6 +128,8 @@ describe('notes', () => {
     ['90 day warranty on labor', '90 day warranty on labor.'],
     ['$500 deposit to start', '$500 deposit to start.'],
     ['10% off if paid by Friday', '10% off if paid by Friday.'],
+    ['Job takes about 3 days.', 'Job takes about 3 days.'],
+    ['The post is starting to rot.', 'The post is starting to rot.'],
     ['3% credit card fee', '3% credit card fee.'],
     ['Next service due in 6 months.', 'Next service due in 6 months.'],
     ['If the joists are rotten, add $400.', 'If the joists are rotten, add $400.'],

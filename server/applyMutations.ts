@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { MAX_BATCH_BYTES } from '@/domain/sync/limits';
@@ -18,6 +19,15 @@ interface Push {
 interface PushOutcome {
   resultsByKey: Map<string, PushResult>;
   cursor: string;
+}
+
+async function excludeRetries(
+  account: AccountTransaction,
+  mutations: Mutation[],
+): Promise<Mutation[]> {
+  if (mutations.length === 0) return [];
+  const acceptedRevs = await account.getAcceptedRevs(mutations.map(({ mutationId }) => mutationId));
+  return mutations.filter(({ mutationId, rev }) => acceptedRevs.get(mutationId) !== rev + 1);
 }
 
 /** A small push can name large records, so the response needs a limit of its own. */
@@ -55,25 +65,23 @@ export async function applyMutations(
   { mutations, since }: Push,
   now: Date,
 ): Promise<PushOutcome> {
-  const acceptedRevs = await account.getAcceptedRevs(mutations.map(({ mutationId }) => mutationId));
   const headersByKey = keyBy(await account.getHeaders(mutations.map(getRecordKey)), 'recordKey');
-  const resultsByKey = new Map<string, PushResult>();
-  const staleHeaders: RecordHeader[] = [];
-  const newMutations: Mutation[] = [];
+  // A mutation that is behind the stored rev is either a retry of an accepted one, or stale.
+  const [outdatedMutations, newMutations] = partition(
+    mutations,
+    (mutation) => mutation.rev < (headersByKey[getRecordKey(mutation)]?.rev ?? 0),
+  );
+  const staleMutations = await excludeRetries(account, outdatedMutations);
+  const staleHeaders = staleMutations.flatMap(
+    (mutation) => headersByKey[getRecordKey(mutation)] ?? [],
+  );
 
-  for (const mutation of mutations) {
-    const recordKey = getRecordKey(mutation);
-    const acceptedRev = acceptedRevs.get(mutation.mutationId);
-    const header = headersByKey[recordKey];
-    if (acceptedRev !== undefined) {
-      resultsByKey.set(recordKey, { status: 'accepted', rev: acceptedRev });
-    } else if (header && mutation.rev < header.rev) {
-      staleHeaders.push(header);
-    } else {
-      newMutations.push(mutation);
-      resultsByKey.set(recordKey, { status: 'accepted', rev: mutation.rev + 1 });
-    }
-  }
+  const resultsByKey = new Map<string, PushResult>(
+    mutations.map((mutation) => [
+      getRecordKey(mutation),
+      { status: 'accepted', rev: mutation.rev + 1 },
+    ]),
+  );
   for (const record of await readServerCopies(account, staleHeaders)) {
     resultsByKey.set(getRecordKey(record), { status: 'stale', record });
   }

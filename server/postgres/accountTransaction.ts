@@ -19,6 +19,7 @@ const PUT_RECORDS = `
   ), stored_mutations AS (
     INSERT INTO accepted_mutations (account_id, mutation_id, rev, accepted_date)
     SELECT $1, "mutationId", rev, $3 FROM writes
+    ON CONFLICT (account_id, mutation_id) DO UPDATE SET rev = excluded.rev, accepted_date = $3
   )
   UPDATE accounts SET change_sequence = (SELECT max("changeSequence") FROM writes) WHERE id = $1`;
 

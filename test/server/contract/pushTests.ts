@@ -55,6 +55,17 @@ export function definePushTests(context: ContractContext) {
     expect(retry.data.results).toEqual([{ status: 'accepted', rev: 1 }]);
   });
 
+  test('a reused mutationId does not hide a write to another record', async () => {
+    const firstMutation = buildClientMutation();
+    await context.account.pushItems([firstMutation]);
+
+    await context.account.pushItems([
+      { ...buildClientMutation(), mutationId: firstMutation.mutationId },
+    ]);
+
+    expect(await context.account.pullRecords()).toHaveLength(2);
+  });
+
   test('a stale item gets 409 with the server copy, and the rest are accepted', async () => {
     const original = buildClientMutation();
     await context.account.pushItems([original]);

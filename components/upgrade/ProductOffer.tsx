@@ -19,8 +19,8 @@ function getPurchaseLabel(product: Product | undefined, isPurchasing: boolean): 
 }
 
 function getRenewalTerms(product: Product | undefined): string {
-  const frequency = product ? PERIOD_LABELS[product.period].toLowerCase() : 'automatically';
-  return `Renews ${frequency} until you cancel in the store.`;
+  if (!product) return 'Renews until you cancel in the store.';
+  return `Renews ${PERIOD_LABELS[product.period].toLowerCase()} until you cancel in the store.`;
 }
 
 interface ProductOfferProps {

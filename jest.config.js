@@ -43,6 +43,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

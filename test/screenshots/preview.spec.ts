@@ -11,7 +11,7 @@ const DRAFT_PREVIEW = { data: TYPICAL_DATA, route: getPreviewRoute(DOCUMENTS.dra
 
 captureStates('preview', [
   { name: 'free', ...DRAFT_PREVIEW },
-  { name: 'pro', ...DRAFT_PREVIEW, plan: 'pro' },
+  { name: 'pro', data: TYPICAL_DATA, route: getPreviewRoute(DOCUMENTS.sentInvoice), plan: 'pro' },
   {
     name: 'loading',
     ...DRAFT_PREVIEW,

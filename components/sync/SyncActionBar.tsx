@@ -15,7 +15,7 @@ export function SyncActionBar({ status }: { status: SyncStatus }): ReactElement 
 
   function getAction(): ButtonAction {
     if (!isPro) {
-      const label = status === 'locked' ? 'Get Pro' : 'Renew Pro';
+      const label = status === 'locked' ? 'Upgrade to Pro' : 'Renew Pro';
       return { label, onPress: () => router.navigate('/upgrade?reason=sync') };
     }
     if (status === 'off')

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
+import { ProLockChip } from '@/components/upgrade/ProLockChip';
 import { formatSyncStatus } from '@/domain/sync/syncStatusText';
 import { usePlanStatus } from '@/hooks/billing/usePlanStatus';
 import { useSyncSummary } from '@/hooks/useSyncSummary';
@@ -18,7 +18,7 @@ export function SyncSettingsRow(): ReactElement {
       iconTone={summary?.status === 'rejected' ? 'warning' : undefined}
       title="Cloud sync"
       subtitle={summary && !isLocked ? formatSyncStatus(summary) : undefined}
-      trailing={isLocked ? <Chip label="Pro" tone="accent" icon="lock-closed" /> : undefined}
+      trailing={isLocked && <ProLockChip />}
       onPress={() => router.navigate(isLocked ? '/upgrade?reason=sync' : '/sync')}
     />
   );

@@ -1,12 +1,9 @@
+import { appendText } from './appendText';
 import type { DocumentInput } from './document';
 import { changeDueDate } from './documentEdits';
 import { MAX_JOB_TEXT_LENGTH } from './limits';
 import { createLineInput } from './lineItem';
 import type { ParsedJob } from './parser/types';
-
-function appendParagraph(text: string, paragraph = ''): string {
-  return paragraph === '' ? text : `${text.trimEnd()}\n${paragraph}`.trim();
-}
 
 function getClientChanges({ clientId, clientName }: ParsedJob): Partial<DocumentInput> {
   if (clientId) return { clientId, newClientName: null };
@@ -22,12 +19,12 @@ export function applyParsedJob(
   job: ParsedJob,
   jobText: string,
 ): DocumentInput {
-  const sourceText = appendParagraph(input.sourceText ?? '', jobText);
+  const sourceText = appendText(input.sourceText ?? '', jobText);
   return {
     ...(job.dueDate ? changeDueDate(input, job.dueDate) : input),
     ...getClientChanges(job),
     lines: [...input.lines, ...job.lines.map((line) => createLineInput(line))],
-    notes: appendParagraph(input.notes, job.notes),
+    notes: appendText(input.notes, job.notes ?? ''),
     discountType: job.discount?.type ?? input.discountType,
     discountValue: job.discount?.value ?? input.discountValue,
     taxRate: job.taxRate ?? input.taxRate,

@@ -1,13 +1,9 @@
+import { appendText } from './appendText';
 import type { DocumentInput } from './document';
 import { alignDueDateWithTerms, getDueDays } from './documentEdits';
 import { createLineInput, type LineInput } from './lineItem';
 import { alignTermsWithDueDays, isNetTermsOnly, parseTermsDueDays } from './paymentTerms';
 import type { PresetInput } from './preset';
-
-/** Appends `addition` on a new line, unless `text` already has those lines. */
-function appendText(text: string, addition: string): string {
-  return `\n${text}\n`.includes(`\n${addition}\n`) ? text : `${text}\n${addition}`.trim();
-}
 
 /** There is no exchange rate, so a price in another currency is cleared and its line flagged. */
 function createPresetLines(preset: PresetInput, currency: string): LineInput[] {

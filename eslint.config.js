@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 const CORE = ['domain', 'templates', 'db', 'drizzle', 'services', 'sync', 'privacy'];

@@ -18,6 +18,8 @@ import {
   VERSION_1_EXPORT,
 } from './support/installation';
 
+const EXPORT_TIME = new Date(JSON.parse(VERSION_1_EXPORT).exportedAt);
+
 let phone: Awaited<ReturnType<typeof createInstallation>>;
 
 beforeEach(async () => {
@@ -26,7 +28,7 @@ beforeEach(async () => {
 });
 
 async function exportJson() {
-  return readFileSync((await writeJsonExport(phone, NOW)).uri, 'utf8');
+  return readFileSync((await writeJsonExport(phone, EXPORT_TIME)).uri, 'utf8');
 }
 
 describe('writeJsonExport', () => {

@@ -103,3 +103,7 @@ export function matchPhrase<Value>(
 export function skipPhrase(table: PhraseTable<unknown>, tokens: Tokens, index: number): number {
   return matchPhrase(table, tokens, index)?.end ?? index;
 }
+
+export function containsPhrase(table: PhraseTable<unknown>, tokens: Tokens): boolean {
+  return tokens.some((_token, index) => matchPhrase(table, tokens, index));
+}

@@ -24,6 +24,7 @@ import {
   SIZE_ADJECTIVES,
   TIME_UNITS,
   UNITS,
+  SPEAKER_WITH_COMPANION,
 } from '@/domain/parser/vocabulary/units';
 import { getNounClass, getNounPhrase, getSingular, isContent } from '@/domain/parser/wordClass';
 
@@ -156,10 +157,19 @@ function readCrew(tokens: Tokens, index: number): Span | undefined {
   return { end: match.end, meaning: { type: 'quantity', value, unit: 'ea', role: 'crew' } };
 }
 
+function readNamedPair(tokens: Tokens, index: number): Span | undefined {
+  const end = matchPhrase(SPEAKER_WITH_COMPANION, tokens, index)?.end;
+  if (end === undefined) return undefined;
+  const measure = readMeasure(tokens, end)?.meaning;
+  if (measure?.type !== 'quantity' || measure.unit !== 'hr') return undefined;
+  return { end, meaning: { type: 'quantity', value: 2, unit: 'ea', role: 'crew' } };
+}
+
 /** Merges a number with its unit, or with a word for workers, into a `quantity`. */
 export function parseMeasures(amounts: Tokens): Token[] {
   return mergeSpans(
     amounts,
-    (tokens, index) => readMeasure(tokens, index) ?? readCrew(tokens, index),
+    (tokens, index) =>
+      readMeasure(tokens, index) ?? readCrew(tokens, index) ?? readNamedPair(tokens, index),
   );
 }

@@ -1,9 +1,9 @@
 import type { LineKind } from '@/domain/lineItem';
 import { isLikelyCount } from '@/domain/parser/amounts/numberContext';
-import { matchPhrase } from '@/domain/parser/phrase';
+import { containsPhrase } from '@/domain/parser/phrase';
 import type { Token, Tokens } from '@/domain/parser/token';
 import { CONDITION_WORDS } from '@/domain/parser/vocabulary/notes';
-import { OVERLAP_CUES } from '@/domain/parser/vocabulary/prices';
+import { OVERLAP_CUES, PARTIAL_TIME_CUES } from '@/domain/parser/vocabulary/prices';
 import { ADJUSTMENT_WORDS } from '@/domain/parser/vocabulary/statements';
 import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import { getNounPhrase, isContent } from '@/domain/parser/wordClass';
@@ -58,7 +58,12 @@ function overlapsOtherPrice({ tokens }: Clause, previous: Clause | undefined): b
     previous?.price !== undefined &&
     ['(', ':'].includes(tokens[0]?.text ?? '') &&
     isContent(tokens[1]);
-  return startsBreakdown || tokens.some((_, index) => matchPhrase(OVERLAP_CUES, tokens, index));
+  return startsBreakdown || containsPhrase(OVERLAP_CUES, tokens);
+}
+
+/** True for "first hour free", which may or may not be among the hours that another line bills. */
+function isWaivedTime({ price, tokens }: Clause): boolean {
+  return price?.basis === 'free' && containsPhrase(PARTIAL_TIME_CUES, tokens);
 }
 
 function findClauseDoubt(
@@ -69,7 +74,7 @@ function findClauseDoubt(
   if (lacksPrice(clause)) return 'missingPrice';
   if (!description) return 'missingDescription';
   if (clause.tokens.some(({ key }) => CONDITION_WORDS.has(key))) return 'priceInNote';
-  if (clause.tokens.some(isAdjustment)) return 'chargeOrCredit';
+  if (clause.tokens.some(isAdjustment) || isWaivedTime(clause)) return 'chargeOrCredit';
   const isAmbiguous = clause.tokens.some(
     (token) => token !== quantity.token && isAmbiguousNumber(token),
   );

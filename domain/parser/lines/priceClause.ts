@@ -4,7 +4,7 @@ import { MAX_AMOUNT_MINOR, MAX_QUANTITY, QUANTITY_DECIMALS } from '@/domain/limi
 import type { LineUnit } from '@/domain/lineItem';
 import { convertToMinorUnits } from '@/domain/parser/minorUnits';
 import type { Tokens } from '@/domain/parser/token';
-import { TIME_UNITS } from '@/domain/parser/vocabulary/units';
+import { DISTANCE_UNITS, TIME_UNITS } from '@/domain/parser/vocabulary/units';
 import type { ReviewReason } from '@/domain/reviewReason';
 
 import { classifyDescription } from './classifyDescription';
@@ -32,6 +32,9 @@ const MAX_LIKELY_RATES: Partial<Record<LineUnit, number>> = {
 /** From this quantity, price and product up, "at" may mean a total: "500 flyers at $120". */
 const MIN_BULK_FACTOR = 30;
 const MIN_BULK_AMOUNT = 10_000;
+
+/** From this rate up, mileage is more likely in cents: "40 miles at 67". */
+const MIN_MILEAGE_RATE_IN_CENTS = 25;
 
 /** Per these units, "four fifty" is 4.50. */
 const LOW_RATE_UNITS = new Set(['ft', 'sq ft', 'm', 'sq m', 'gal', 'L', 'lb', 'kg', 'mi', 'km']);
@@ -68,6 +71,8 @@ function findPriceDoubt(
   const isScaleEvident = price.basis === 'rate' && quantity.unit !== 'ea';
   if (price.ambiguity === 'value' || (price.ambiguity && !isScaleEvident)) return 'ambiguousNumber';
   if (canBeRateOrTotal(price, quantity)) return 'unitPriceOrTotal';
+  const isMileageRate = price.basis === 'rate' && DISTANCE_UNITS.has(quantity.unit);
+  if (isMileageRate && price.value >= MIN_MILEAGE_RATE_IN_CENTS) return 'ambiguousNumber';
   return price.currency && price.currency !== currency ? 'otherCurrency' : undefined;
 }
 

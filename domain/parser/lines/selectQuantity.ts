@@ -1,7 +1,8 @@
 import type { LineUnit } from '@/domain/lineItem';
+import { containsPhrase } from '@/domain/parser/phrase';
 import { getKey } from '@/domain/parser/token';
 import { DETERMINERS } from '@/domain/parser/vocabulary/grammar';
-import { SHORT_UNITS } from '@/domain/parser/vocabulary/units';
+import { COMPANION_CUES, SHORT_UNITS } from '@/domain/parser/vocabulary/units';
 import { isContent, isDuration, isPlural } from '@/domain/parser/wordClass';
 import type { ReviewReason } from '@/domain/reviewReason';
 
@@ -103,6 +104,10 @@ function multiplyByCount(token: Quantity, clause: Clause): BilledQuantity {
   };
 }
 
+function isRatePerPerson(price: Price | undefined): boolean {
+  return price?.crewBasis === 'person' || price?.unit === 'ea';
+}
+
 function multiplyByCrew(
   time: BilledQuantity,
   crew: Quantity,
@@ -111,8 +116,7 @@ function multiplyByCrew(
   const crewTime = { ...time, value: time.value * crew.value };
   if (price?.crewBasis === 'crew' || (price && price.basis !== 'rate')) return time;
   const isPerPerson =
-    price?.crewBasis === 'person' ||
-    price?.unit === 'ea' ||
+    isRatePerPerson(price) ||
     time.token?.role === 'perItem' ||
     getKey(tokens, tokens.indexOf(crew) + 1) === 'x';
   if (isPerPerson) return crewTime;
@@ -139,6 +143,9 @@ export function selectQuantity(clause: Clause): BilledQuantity {
   }
 
   const billed = multiplyByCount(token, clause);
+  if (!isDuration(token)) return billed;
   const crew = quantities.find(({ role }) => role === 'crew');
-  return crew && isDuration(token) ? multiplyByCrew(billed, crew, clause) : billed;
+  if (crew) return multiplyByCrew(billed, crew, clause);
+  const hasUncountedCrew = isRatePerPerson(price) && containsPhrase(COMPANION_CUES, clause.tokens);
+  return hasUncountedCrew ? { ...billed, reviewReason: 'crewRate' } : billed;
 }

@@ -1,4 +1,4 @@
-import { matchPhrase, skipPhrase } from '@/domain/parser/phrase';
+import { containsPhrase, matchPhrase, skipPhrase } from '@/domain/parser/phrase';
 import {
   getKey,
   isBoundary,
@@ -13,7 +13,7 @@ import { PAYMENT_TERMS } from '@/domain/parser/vocabulary/statements';
 import { createStatementSpan, matchStatement } from './statementSpan';
 
 export function hasNoteCue(tokens: Tokens): boolean {
-  return tokens.some((_, index) => matchPhrase(NOTE_CUES, tokens, index));
+  return containsPhrase(NOTE_CUES, tokens);
 }
 
 /** Hides the amount or date of a condition ("$500 deposit to start") from the other readers. */

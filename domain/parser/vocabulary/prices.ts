@@ -121,3 +121,6 @@ export const OVERLAP_CUES = createPhraseSet(
   'marked|reduced|round|rounded it? up|down|off? to <price>',
   'capped <price>',
 );
+
+/** These name a part of the time worked. */
+export const PARTIAL_TIME_CUES = createPhraseSet('first|last hour|day|week|month|<quantity>');

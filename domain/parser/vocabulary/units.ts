@@ -106,6 +106,12 @@ export const CREW_PHRASES = createPhraseTable([
   [2, 'me|myself and|plus a|my|one helper|apprentice|partner|assistant'],
 ]);
 
+/** A crew of two, if its hours follow: "me and Joe 4 hours". */
+export const SPEAKER_WITH_COMPANION = createPhraseSet('me|myself and * worked|did|spent? ,?');
+
+/** These suggest a crew without stating its size: "Joe and I". */
+export const COMPANION_CUES = createPhraseSet('and i|me|myself');
+
 /** After a measure: "3 hours each", "8 hours a day". */
 export const PER_ITEM_SUFFIXES = createPhraseSet(
   'each|apiece|ea',

@@ -11,6 +11,7 @@ import type { Document } from '@/domain/document';
 import { isReadOnly } from '@/domain/documentStatus';
 import { createLabelSchema } from '@/domain/fieldSchemas';
 import { useAddBusinessName } from '@/hooks/preview/useAddBusinessName';
+import { useProfile } from '@/hooks/useProfile';
 
 const formSchema = z.object({ name: createLabelSchema('Enter your business name, or your own') });
 
@@ -18,7 +19,11 @@ const formSchema = z.object({ name: createLabelSchema('Enter your business name,
 export function BusinessNameSheet({ document }: { document: Document }): ReactElement {
   const [isDismissed, setIsDismissed] = useState(false);
   const { mutate: addBusinessName, isPending } = useAddBusinessName(document.id);
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { name: '' } });
+  const profile = useProfile();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name: profile.name },
+  });
   const handleSubmit = form.handleSubmit(({ name }) => addBusinessName(name));
   const handleClose = (): void => setIsDismissed(true);
 

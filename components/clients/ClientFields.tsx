@@ -19,9 +19,7 @@ export function ClientFields({ form }: { form: UseFormReturn<ClientInput> }): Re
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        onNextKeyPress={() => setFocus('email')}
       />
       <ContactFields />
       <FormTextField

@@ -20,9 +20,7 @@ export function ContactFields(): ReactElement {
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('phone')}
+        onNextKeyPress={() => setFocus('phone')}
       />
       <FormTextField
         control={control}
@@ -31,9 +29,7 @@ export function ContactFields(): ReactElement {
         placeholder="Optional"
         keyboardType="phone-pad"
         autoComplete="tel"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
+        onNextKeyPress={() => setFocus('address')}
       />
       <FormTextField
         control={control}

@@ -33,9 +33,7 @@ export function DefaultsScreen(): ReactElement {
           suffix="%"
           inputMode="decimal"
           selectTextOnFocus
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('defaultDueDays')}
+          onNextKeyPress={() => form.setFocus('defaultDueDays')}
         />
       </FormSection>
       <PaymentTermsSection form={form} />

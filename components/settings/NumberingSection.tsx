@@ -52,9 +52,7 @@ export function NumberingSection({ form, type }: NumberingSectionProps): ReactEl
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus(fields.sequence)}
+          onNextKeyPress={() => form.setFocus(fields.sequence)}
           className="flex-1"
         />
         <FormTextField

@@ -33,9 +33,7 @@ export function PaymentTermsSection({ form }: { form: DefaultsForm }): ReactElem
         suffix="days"
         inputMode="numeric"
         selectTextOnFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('defaultTerms')}
+        onNextKeyPress={() => setFocus('defaultTerms')}
       />
       <FormTextField
         control={control}

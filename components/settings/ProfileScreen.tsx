@@ -32,9 +32,7 @@ export function ProfileScreen(): ReactElement {
           placeholder="Your business, or your own name"
           autoCapitalize="words"
           autoComplete="organization"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('email')}
+          onNextKeyPress={() => setFocus('email')}
         />
         <FormProvider {...form}>
           <ContactFields />
@@ -47,9 +45,7 @@ export function ProfileScreen(): ReactElement {
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('paymentInstructions')}
+          onNextKeyPress={() => setFocus('paymentInstructions')}
         />
       </FormSection>
       <FormSection

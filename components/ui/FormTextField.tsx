@@ -9,14 +9,21 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Makes the return key a Next key that keeps the keyboard open. */
+  onNextKeyPress?: () => void;
 }
 
 /** A TextField bound to a string value of a form. `form.setFocus(name)` focuses it. */
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  onNextKeyPress,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
+  const nextKeyProps: Partial<TextFieldProps> = onNextKeyPress
+    ? { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNextKeyPress }
+    : {};
+
   return (
     <Controller
       control={control}
@@ -24,6 +31,7 @@ export function FormTextField<Values extends FieldValues, Output = Values>({
       render={({ field, fieldState }) => (
         <TextField
           {...fieldProps}
+          {...nextKeyProps}
           ref={field.ref}
           value={field.value ?? ''}
           onChangeText={field.onChange}

@@ -1,24 +1,14 @@
-import { count, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { RejectedItem, SyncDetails } from '@/domain/sync/syncDetails';
-import type { CollectionEntity } from '@/domain/sync/syncRecord';
 
+import { countRecords } from '../privacy/databaseUsage';
 import { outboxTable } from '../schema/sync';
 import type { Session } from '../session';
 import { COLLECTIONS } from './collections';
 import { listConflictCopies } from './conflictCopies';
 import { isRejected, referenceColumns } from './outboxRows';
 import { countPendingChanges, getUnsentLogo } from './syncProgress';
-
-async function countLiveRecords(session: Session, entity: CollectionEntity): Promise<number> {
-  const { table } = COLLECTIONS[entity];
-  const row = await session
-    .select({ rowCount: count() })
-    .from(table)
-    .where(eq(table.deleted, false))
-    .get();
-  return row?.rowCount ?? 0;
-}
 
 async function listRejectedItems(session: Session): Promise<RejectedItem[]> {
   const { client, preset, document } = COLLECTIONS;
@@ -40,12 +30,9 @@ async function listRejectedItems(session: Session): Promise<RejectedItem[]> {
 }
 
 export async function getSyncDetails(session: Session): Promise<SyncDetails> {
+  const { documentCount, clientCount, presetCount } = await countRecords(session);
   return {
-    recordCounts: {
-      document: await countLiveRecords(session, 'document'),
-      client: await countLiveRecords(session, 'client'),
-      preset: await countLiveRecords(session, 'preset'),
-    },
+    recordCounts: { document: documentCount, client: clientCount, preset: presetCount },
     pendingCounts: await countPendingChanges(session),
     rejectedItems: await listRejectedItems(session),
     conflictCopies: [

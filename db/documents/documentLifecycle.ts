@@ -9,15 +9,14 @@ import { documentTable } from '../schema/documents';
 import type { Session } from '../session';
 import { deleteUnsavedDraft } from '../unsavedDrafts';
 import { getCurrentParties } from './documentParties';
-import { getDocument, putDocuments } from './documentRows';
+import { requireDocument, putDocuments } from './documentRows';
 
 export async function setDocumentStatus(
   session: Session,
   { id, status }: Pick<Document, 'id' | 'status'>,
   now: Date,
 ): Promise<void> {
-  const document = await getDocument(session, id);
-  if (!document) throw new RangeError(`id must identify a saved document, received "${id}"`);
+  const document = await requireDocument(session, id);
   if (isReadOnly(document) || !SELECTABLE_STATUSES[document.type].includes(status)) {
     throw new RangeError(
       `status of ${document.type} "${id}" cannot change from "${document.status}" to "${status}"`,

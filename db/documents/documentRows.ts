@@ -34,6 +34,13 @@ export async function getDocument(session: Session, id: string): Promise<Documen
   return document ?? null;
 }
 
+/** Throws for an unknown or deleted document. */
+export async function requireDocument(session: Session, id: string): Promise<Document> {
+  const document = await getDocument(session, id);
+  if (!document) throw new RangeError(`id must identify a saved document, received "${id}"`);
+  return document;
+}
+
 /** Stores `documents` as they are, without validation, numbering, quota or outbox rows. */
 export async function putDocuments(
   session: Session,

@@ -4,7 +4,7 @@ import { createDuplicateInput } from '@/domain/documentInput';
 
 import type { Session } from '../session';
 import { putUnsavedDraft } from '../unsavedDrafts';
-import { getDocument } from './documentRows';
+import { requireDocument } from './documentRows';
 
 /** Stores a copy of a saved document as an unsaved draft, and returns the id of the copy. */
 export async function createDuplicateDraft(
@@ -12,8 +12,7 @@ export async function createDuplicateDraft(
   { id }: Pick<Document, 'id'>,
   now: Date,
 ): Promise<string> {
-  const source = await getDocument(session, id);
-  if (!source) throw new RangeError(`id must identify a saved document, received "${id}"`);
+  const source = await requireDocument(session, id);
   const input = createDuplicateInput(source, getCalendarDate(now));
   await putUnsavedDraft(
     session,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { saveClient } from '@/db/clients';
 import { type Database, openDatabase } from '@/db/database';
 import { setDocumentStatus } from '@/db/documents/documentLifecycle';
-import { getDocument } from '@/db/documents/documentRows';
+import { requireDocument } from '@/db/documents/documentRows';
 import { saveDocument, type SaveResult } from '@/db/documents/saveDocument';
 import { initializeInstallation } from '@/db/installation';
 import type { Client } from '@/domain/client';
@@ -26,10 +26,8 @@ export function seedClient(database: Database, overrides: Partial<Client> = {}):
   return database.write((session) => saveClient(session, buildClient(overrides), NOW));
 }
 
-export async function readDocument(database: Database, id: string): Promise<Document> {
-  const document = await database.read((session) => getDocument(session, id));
-  if (!document) throw new Error(`id must identify a saved document, received "${id}"`);
-  return document;
+export function readDocument(database: Database, id: string): Promise<Document> {
+  return database.read((session) => requireDocument(session, id));
 }
 
 export function saveInput(
